@@ -1,0 +1,14 @@
+const { createNodeProject, createPlatformProject } = require('./test/jestProjects');
+
+// Tests assert local times. Berlin has daylight saving time, which the schedule tests need.
+process.env.TZ = 'Europe/Berlin';
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject(['**/*.test.ts']),
+    createPlatformProject('ios', ['**/*.test.tsx']),
+    createPlatformProject('android', ['**/*.test.tsx']),
+  ],
+};
