@@ -1,0 +1,14 @@
+// Copies the generated SQL migrations into one JSON module, which Metro and Jest import as it is.
+import { writeFileSync } from 'node:fs';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const MIGRATIONS_DIRECTORY = 'src/db/migrations';
+
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) =>
+  sql.map((statement) => statement.trim()),
+);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

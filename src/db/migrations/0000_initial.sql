@@ -1,0 +1,36 @@
+CREATE TABLE `bake_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bake_id` text,
+	`title` text NOT NULL,
+	`appearance` text NOT NULL,
+	`baked_at` integer NOT NULL,
+	`hydration_pct` real,
+	`room_temp_c` real,
+	`bulk_minutes` integer,
+	`photos` text NOT NULL,
+	`crumb_rating` integer,
+	`crust_rating` integer,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`bake_id`) REFERENCES `bakes`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `bake_logs_baked_at` ON `bake_logs` (`baked_at`);--> statement-breakpoint
+CREATE INDEX `bake_logs_bake_id` ON `bake_logs` (`bake_id`);--> statement-breakpoint
+CREATE TABLE `bakes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recipe_id` text,
+	`starter_id` text,
+	`recipe` text NOT NULL,
+	`room_temp_c` real NOT NULL,
+	`strength` text NOT NULL,
+	`start_at` integer NOT NULL,
+	`status` text NOT NULL,
+	`steps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `bakes_status` ON `bakes` (`status`);--> statement-breakpoint
+CREATE INDEX `bakes_start_at` ON `bakes` (`start_at`);--> statement-breakpoint
+CREATE TABLE `stored_values` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
