@@ -1,0 +1,28 @@
+/* eslint-disable @typescript-eslint/no-require-imports --
+   An import would evaluate every language at launch; a require in a function defers it. */
+
+interface TextFiles {
+  extraNames: unknown;
+  categories: unknown[];
+}
+
+/** Returns one array of formulas per category, in the order in which categories interleave. */
+export function loadFormulaFiles(): unknown[] {
+  return [require('./formulas/country.json')];
+}
+
+/** Metro resolves only literal paths, so each language lists its files. */
+export const TEXT_FILE_LOADERS = {
+  en: (): TextFiles => ({
+    extraNames: require('./en/extraNames.json'),
+    categories: [require('./en/country.json')],
+  }),
+  'zh-Hans': (): TextFiles => ({
+    extraNames: require('./zh-Hans/extraNames.json'),
+    categories: [require('./zh-Hans/country.json')],
+  }),
+  'zh-Hant': (): TextFiles => ({
+    extraNames: require('./zh-Hant/extraNames.json'),
+    categories: [require('./zh-Hant/country.json')],
+  }),
+};
