@@ -25,7 +25,19 @@ export const stepSchema = z.object({
   startAt: timestampSchema,
   durationMin: z.number().int().min(0),
   state: z.enum(['pending', 'current', 'done', 'skipped']),
+  /** Set once the step has begun, by the baker's confirmation or by the clock. */
   actualStartAt: timestampSchema.nullable(),
+  /** Set when the step ends. `durationMin` keeps the planned length, for reopening the step. */
+  actualEndAt: timestampSchema.nullable(),
+});
+
+/** The feeding that brings the starter to its peak when bulk starts. */
+export const starterFeedingSchema = z.object({
+  feedAt: timestampSchema,
+  seedG: z.number().positive(),
+  flourG: z.number().positive(),
+  waterG: z.number().positive(),
+  isDone: z.boolean(),
 });
 
 export const bakeSchema = z.object({
@@ -34,9 +46,16 @@ export const bakeSchema = z.object({
   starterId: idSchema.nullable(),
   /** A copy with this bake's own weights, so that later recipe edits do not change the bake. */
   recipe: recipeContentSchema,
+  /** The latest value; `updateRoomTemperature` changes it. */
   roomTempC: createRangeSchema(ROOM_TEMP_RANGE_C),
   strength: strengthSchema,
+  bulkCalibrationFactor: z.number().positive(),
+  /** The formula's bulk time without calibration or delays, across all temperature changes. */
+  predictedBulkMin: z.number().int().positive(),
   startAt: timestampSchema,
+  /** The finish time that the baker last chose or accepted. A delay does not change it. */
+  targetFinishAt: timestampSchema,
+  starterFeeding: starterFeedingSchema.nullable(),
   status: z.enum(['planned', 'active', 'done', 'cancelled']),
   steps: z.array(stepSchema).min(1),
 });
@@ -44,4 +63,9 @@ export const bakeSchema = z.object({
 export type Strength = z.infer<typeof strengthSchema>;
 export type StepKind = z.infer<typeof stepKindSchema>;
 export type Step = z.infer<typeof stepSchema>;
+export type StarterFeeding = z.infer<typeof starterFeedingSchema>;
 export type Bake = z.infer<typeof bakeSchema>;
+
+export function isBakeRunning({ status }: Bake): boolean {
+  return status === 'planned' || status === 'active';
+}

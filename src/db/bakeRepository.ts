@@ -1,0 +1,44 @@
+import { asc, desc, eq, inArray } from 'drizzle-orm';
+
+import { bakeSchema, type Bake } from '@/domain/bakes/bake';
+import type { Database } from '@/services/database';
+
+import { bakes } from './tables/bakes';
+
+// Rows hold the states as of the last action. Pass a bake through `advanceBake` before showing it.
+
+export function findBake(database: Database, bakeId: string): Bake | null {
+  const [row] = database.orm.select().from(bakes).where(eq(bakes.id, bakeId)).all();
+  return row ? bakeSchema.parse(row) : null;
+}
+
+/** Planned and active bakes, earliest start first. */
+export function listRunningBakes(database: Database): Bake[] {
+  return database.orm
+    .select()
+    .from(bakes)
+    .where(inArray(bakes.status, ['planned', 'active']))
+    .orderBy(asc(bakes.startAt))
+    .all()
+    .map((row) => bakeSchema.parse(row));
+}
+
+/** Bakes of every status, earliest start first. */
+export function listBakes(database: Database): Bake[] {
+  const rows = database.orm.select().from(bakes).orderBy(asc(bakes.startAt)).all();
+  return rows.map((row) => bakeSchema.parse(row));
+}
+
+/** The bake with the latest start, of any status. */
+export function findLatestBake(database: Database): Bake | null {
+  const [row] = database.orm.select().from(bakes).orderBy(desc(bakes.startAt)).limit(1).all();
+  return row ? bakeSchema.parse(row) : null;
+}
+
+/** Inserts the bake, or replaces the one with its id. */
+export function saveBake(database: Database, bake: Bake): void {
+  const row = bakeSchema.parse(bake);
+  database.write([bakes], () =>
+    database.orm.insert(bakes).values(row).onConflictDoUpdate({ target: bakes.id, set: row }).run(),
+  );
+}

@@ -1,0 +1,26 @@
+import type { BulkConditions } from '../schedule/bulkDuration';
+import { MINUTE_MS } from '../time';
+import type { Bake } from './bake';
+import { getEffectiveEndAt } from './steps';
+
+/** The instant at which the bread leaves, or left, the oven. */
+export function getFinishAt({ steps, startAt }: Pick<Bake, 'steps' | 'startAt'>): number {
+  const lastStep = steps.at(-1);
+  return lastStep ? getEffectiveEndAt(lastStep) : startAt;
+}
+
+/** From the actual start of bulk to that of shaping. Null until both are known. */
+export function calculateRealBulkMinutes({ steps }: Bake): number | null {
+  const bulk = steps.find(({ kind }) => kind === 'bulk');
+  const shape = steps.find(({ kind }) => kind === 'shape');
+  if (!bulk || !shape || bulk.actualStartAt === null) return null;
+  const endAt = shape.actualStartAt ?? (shape.state === 'skipped' ? bulk.actualEndAt : null);
+  return endAt === null ? null : Math.round((endAt - bulk.actualStartAt) / MINUTE_MS);
+}
+
+export function getBulkConditions(
+  bake: Pick<Bake, 'recipe' | 'roomTempC' | 'strength' | 'bulkCalibrationFactor'>,
+): BulkConditions {
+  const { recipe, roomTempC, strength, bulkCalibrationFactor } = bake;
+  return { roomTempC, starterPct: recipe.starterPct, strength, bulkCalibrationFactor };
+}
