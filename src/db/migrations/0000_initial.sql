@@ -23,7 +23,11 @@ CREATE TABLE `bakes` (
 	`recipe` text NOT NULL,
 	`room_temp_c` real NOT NULL,
 	`strength` text NOT NULL,
+	`bulk_calibration_factor` real NOT NULL,
+	`predicted_bulk_min` integer NOT NULL,
 	`start_at` integer NOT NULL,
+	`target_finish_at` integer NOT NULL,
+	`starter_feeding` text,
 	`status` text NOT NULL,
 	`steps` text NOT NULL
 );

@@ -51,7 +51,9 @@ export function markFeedingDone(bake: Bake): Bake {
 function confirmStep(step: Step, now: number): Step {
   // A step that a delay moved into the future is not confirmed: that would end the wait before it.
   if (!isStepOpen(step) || step.actualStartAt !== null || step.startAt > now) return step;
-  return isPhase(step) ? { ...step, actualStartAt: step.startAt } : completeStep(step, step.startAt);
+  return isPhase(step)
+    ? { ...step, actualStartAt: step.startAt }
+    : completeStep(step, step.startAt);
 }
 
 /** Done on a reminder: confirms that task and all earlier ones as on time, and moves nothing. */

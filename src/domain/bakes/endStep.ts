@@ -22,8 +22,7 @@ export type CompletionTiming = 'onTime' | 'justNow';
 
 /** What to ask the baker before `markStepDone`. */
 export type CompletionQuestion =
-  | { type: 'timing' }
-  | { type: 'endEarly'; remainingMs: number; finishAt: number };
+  { type: 'timing' } | { type: 'endEarly'; remainingMs: number; finishAt: number };
 
 /** True when Mark done confirms the task that opens `phase` and leaves the wait running. */
 export function hasOpeningTask(phase: Step): boolean {

@@ -47,7 +47,11 @@ export function reopenStep(step: Step): Step {
  * Lays out the phases from `fromIndex` back to back, starting at `startAt`. Skipped phases take no
  * time. Folds move only when bulk does.
  */
-export function rescheduleSteps(steps: readonly Step[], fromIndex: number, startAt: number): Step[] {
+export function rescheduleSteps(
+  steps: readonly Step[],
+  fromIndex: number,
+  startAt: number,
+): Step[] {
   let nextPhaseAt = startAt;
   let lastFoldAt: number | null = null;
   return steps.map((step, index) => {

@@ -20,7 +20,8 @@ function rescaleRemainder(
   roomTempC: number,
 ): number {
   if (elapsedMin >= totalMin) return totalMin;
-  const ratio = calculateBulkMinutes({ ...conditions, roomTempC }) / calculateBulkMinutes(conditions);
+  const ratio =
+    calculateBulkMinutes({ ...conditions, roomTempC }) / calculateBulkMinutes(conditions);
   return Math.round(elapsedMin + (totalMin - elapsedMin) * ratio);
 }
 
@@ -38,7 +39,12 @@ export function updateRoomTemperature(storedBake: Bake, roomTempC: number, now: 
   const elapsedMin = Math.max(0, now - startAt) / MINUTE_MS;
   const conditions = getBulkConditions(bake);
   const uncalibratedConditions = { ...conditions, bulkCalibrationFactor: 1 };
-  const durationMin = rescaleRemainder(getEffectiveMinutes(bulk), elapsedMin, conditions, roomTempC);
+  const durationMin = rescaleRemainder(
+    getEffectiveMinutes(bulk),
+    elapsedMin,
+    conditions,
+    roomTempC,
+  );
   const rescaledBulk = { ...bulk, startAt, durationMin };
   return advanceBake(
     {
