@@ -1,7 +1,7 @@
-import { getStepEndAt } from '../schedule/schedule';
 import { advanceBake } from './advanceBake';
 import { isBakeRunning, type Bake, type StarterFeeding, type Step } from './bake';
 import { completeStep, isPhase, isStepOpen } from './steps';
+import { getStepEndAt } from '../schedule/schedule';
 
 /** An instant that the baker is reminded of. `id` is unique across bakes and survives a delay. */
 export type BakeEvent = { id: string; at: number } & (

@@ -1,4 +1,3 @@
-import { getStepEndAt } from '../schedule/schedule';
 import { advanceBake } from './advanceBake';
 import { isBakeRunning, type Bake, type Step } from './bake';
 import {
@@ -10,6 +9,7 @@ import {
 } from './bakeEvents';
 import { requiresUserAction } from './stepKinds';
 import { findFirstOpenPhase, isPhase, isStepOpen } from './steps';
+import { getStepEndAt } from '../schedule/schedule';
 
 /** What a running bake shows at one instant. */
 export interface BakeFocus {
