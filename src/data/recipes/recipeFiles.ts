@@ -13,6 +13,7 @@ export function loadFormulaFiles(): unknown[] {
     require('./formulas/focaccia.json'),
     require('./formulas/rye.json'),
     require('./formulas/baguette.json'),
+    require('./formulas/seasonal.json'),
   ];
 }
 
@@ -25,6 +26,7 @@ export const TEXT_FILE_LOADERS = {
       require('./en/focaccia.json'),
       require('./en/rye.json'),
       require('./en/baguette.json'),
+      require('./en/seasonal.json'),
     ],
   }),
   'zh-Hans': (): TextFiles => ({
@@ -34,6 +36,7 @@ export const TEXT_FILE_LOADERS = {
       require('./zh-Hans/focaccia.json'),
       require('./zh-Hans/rye.json'),
       require('./zh-Hans/baguette.json'),
+      require('./zh-Hans/seasonal.json'),
     ],
   }),
   'zh-Hant': (): TextFiles => ({
@@ -43,6 +46,7 @@ export const TEXT_FILE_LOADERS = {
       require('./zh-Hant/focaccia.json'),
       require('./zh-Hant/rye.json'),
       require('./zh-Hant/baguette.json'),
+      require('./zh-Hant/seasonal.json'),
     ],
   }),
 };
