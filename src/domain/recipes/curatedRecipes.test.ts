@@ -1,8 +1,8 @@
 import { calculateSum } from '../math';
-import { calculateSchedule } from '../schedule/schedule';
+import { calculateSchedule, calculateTotalMinutes } from '../schedule/schedule';
 import { languageSchema } from '../settings';
 import { findCuratedRecipe, listCuratedRecipes } from './curatedRecipes';
-import { DEFAULT_RECIPE_CONTENT, recipeSchema } from './recipe';
+import { DEFAULT_RECIPE_CONTENT, recipeCategorySchema, recipeSchema } from './recipe';
 
 const ROOM_CONDITIONS = { roomTempC: 24, strength: 'normal' };
 const WEIGHT_OR_TEMPERATURE =
@@ -113,6 +113,36 @@ describe('listCuratedRecipes', () => {
     });
   });
 
+  it.each(recipeCategorySchema.options)('returns 12 recipes in the %s category', (category) => {
+    expect(englishRecipes.filter((recipe) => recipe.category === category)).toHaveLength(12);
+  });
+
+  it('interleaves the categories', () => {
+    expect(englishRecipes.slice(0, 6).map(({ category }) => category)).toEqual([
+      'country',
+      'focaccia',
+      'rye',
+      'baguette',
+      'seasonal',
+      'country',
+    ]);
+  });
+
+  it.each(['shape', 'crust', 'topping'])('gives adjacent recipes a different %s', (property) => {
+    const matchingRecipes = englishRecipes.filter(
+      ({ appearance }, index) =>
+        appearance[property] === englishRecipes[index - 1]?.appearance[property],
+    );
+
+    expect(listIds(matchingRecipes)).toEqual([]);
+  });
+
+  it('gives every recipe a unique appearance', () => {
+    expect(
+      listDuplicates(englishRecipes.map(({ appearance }) => JSON.stringify(appearance))),
+    ).toEqual([]);
+  });
+
   it('returns the cached array on a second call', () => {
     expect(listCuratedRecipes('en')).toBe(englishRecipes);
   });
@@ -123,13 +153,20 @@ describe('findCuratedRecipe', () => {
     expect(findCuratedRecipe('zh-Hant', 'country-loaf').title).toBe('鄉村麵包');
   });
 
+  it('returns a same-day focaccia that is easy and takes about 8 hours', () => {
+    const recipe = findCuratedRecipe('en', 'same-day-focaccia');
+
+    expect(recipe.difficulty).toBe('easy');
+    expect(calculateTotalMinutes({ ...recipe, ...ROOM_CONDITIONS })).toBe(470);
+  });
+
   it('returns null for an unknown id', () => {
     expect(findCuratedRecipe('en', 'unknown')).toBeNull();
   });
 });
 
 describe('lazy loading', () => {
-  const FILE_NAMES = ['extraNames', ...new Set(englishRecipes.map(({ category }) => category))];
+  const FILE_NAMES = ['extraNames', ...recipeCategorySchema.options];
   let loadedLanguages;
 
   beforeEach(() => {
