@@ -1,5 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports --
-   An import would evaluate every language at launch; a require in a function defers it. */
+// An import would evaluate every language at launch; a require in a function defers it.
 
 interface TextFiles {
   extraNames: unknown;
