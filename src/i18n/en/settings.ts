@@ -1,0 +1,17 @@
+export const settings = {
+  kitchen: 'In your kitchen',
+  units: 'Weights',
+  metric: 'Grams',
+  imperial: 'Ounces',
+  tempScale: 'Temperature',
+  appearance: 'Look and feel',
+  theme: 'Theme',
+  system: 'System',
+  light: 'Light',
+  dark: 'Dark',
+  language: 'Language',
+  haptics: 'Haptics',
+  hapticsHint: 'A small tap when you press something',
+  largeControls: 'Larger controls',
+  largeControlsHint: 'Bigger buttons for doughy hands',
+};
