@@ -1,7 +1,6 @@
 import { buildBake, getSaturdayAt } from '@test/fixtures/bakes';
 import fc from 'fast-check';
 
-
 import { getStepEndAt } from '../schedule/schedule';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { advanceBake, findNextChangeAt } from './advanceBake';

@@ -143,3 +143,10 @@ export const DEFAULT_RECIPE_CONTENT: Omit<RecipeContent, 'title'> = {
   ovenTempC: 245,
   method: '',
 };
+
+export function splitMethod(method: string): string[] {
+  return method
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
+}

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
-import { DEFAULT_RECIPE_CONTENT } from '../recipes/recipe';
 import { calculateSchedule, calculateTotalMinutes, getStepEndAt } from './schedule';
+import { DEFAULT_RECIPE_CONTENT } from '../recipes/recipe';
 
 const baseline = { ...DEFAULT_RECIPE_CONTENT, roomTempC: 24, strength: 'normal' };
 const startAt = Date.parse('2027-01-09T13:10');

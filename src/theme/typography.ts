@@ -1,0 +1,66 @@
+import type { TextStyle } from 'react-native';
+
+/** The keys under which the root layout loads the four font files. */
+export const fonts = {
+  title: 'BricolageGrotesque_700Bold',
+  body: 'NunitoSans_400Regular',
+  bodyBold: 'NunitoSans_800ExtraBold',
+  number: 'SpaceGrotesk_700Bold',
+} as const;
+
+interface TypeStyle {
+  font: keyof typeof fonts;
+  fontSize: number;
+  lineHeight: number;
+  letterSpacing?: number;
+}
+
+const TYPE_SCALE = {
+  display: { font: 'title', fontSize: 36, lineHeight: 42, letterSpacing: -0.7 },
+  title: { font: 'title', fontSize: 25, lineHeight: 30, letterSpacing: -0.4 },
+  heading: { font: 'title', fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
+  bodyLarge: { font: 'body', fontSize: 17, lineHeight: 24 },
+  body: { font: 'body', fontSize: 15, lineHeight: 21 },
+  caption: { font: 'body', fontSize: 13, lineHeight: 18 },
+  button: { font: 'bodyBold', fontSize: 16, lineHeight: 20 },
+  label: { font: 'bodyBold', fontSize: 11.5, lineHeight: 16, letterSpacing: 1.3 },
+  numberDisplay: { font: 'number', fontSize: 68, lineHeight: 74, letterSpacing: -2 },
+  numberLarge: { font: 'number', fontSize: 42, lineHeight: 48, letterSpacing: -1.2 },
+  numberMedium: { font: 'number', fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
+  number: { font: 'number', fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  numberSmall: { font: 'number', fontSize: 15, lineHeight: 21 },
+} satisfies Record<string, TypeStyle>;
+
+export type TextVariant = keyof typeof TYPE_SCALE;
+
+/** Text that is large already grows less with the system text size, as in the system's own apps. */
+export function getMaxFontSizeMultiplier(variant: TextVariant): number {
+  return TYPE_SCALE[variant].fontSize >= 25 ? 1.25 : 2;
+}
+
+export function getTextStyle(
+  variant: TextVariant,
+  { isBold, isChinese }: { isBold: boolean; isChinese: boolean },
+): TextStyle {
+  const { font, fontSize, lineHeight, letterSpacing }: TypeStyle = TYPE_SCALE[variant];
+  if (font === 'number') {
+    const fontFamily = fonts.number;
+    return { fontFamily, fontSize, lineHeight, letterSpacing, fontVariant: ['tabular-nums'] };
+  }
+  if (isChinese) {
+    // The bundled fonts have no Chinese glyphs, and Chinese is illegible below 13 points.
+    const chineseFontSize = Math.max(fontSize, 13);
+    return {
+      fontSize: chineseFontSize,
+      lineHeight: Math.round(chineseFontSize * (font === 'title' ? 1.3 : 1.5)),
+      fontWeight: font === 'body' && !isBold ? '400' : '700',
+    };
+  }
+  return {
+    fontFamily: fonts[font === 'body' && isBold ? 'bodyBold' : font],
+    fontSize,
+    lineHeight,
+    letterSpacing,
+    textTransform: variant === 'label' ? 'uppercase' : 'none',
+  };
+}

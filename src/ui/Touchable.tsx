@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import type { HapticKind } from '@/services/haptics';
+import { useTheme } from '@/theme/theme';
+import { PRESS_DURATION_MS } from '@/theme/tokens';
+
+import { useHaptics } from './useHaptics';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** Read by screen readers in place of the content. */
+  label: string;
+  role?: Role;
+  onPress: () => void;
+  haptic?: HapticKind;
+  /** Draws an offset shadow that the control moves into while it is pressed. */
+  shadowOffset?: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, press feedback and a haptic. */
+export function Touchable({
+  label,
+  role = 'button',
+  onPress,
+  onPressIn,
+  onPressOut,
+  haptic = 'press',
+  shadowOffset = 0,
+  disabled,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
+  const { isDark, getShadowStyle } = useTheme();
+  const playHaptic = useHaptics();
+  const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
+
+  const hasShadow = shadowOffset > 0 && !isDark && !disabled;
+  const isDisplaced = isPressed && hasShadow && !isMotionReduced;
+  const displacement = isDisplaced ? shadowOffset : 0;
+  const pressOpacity = isPressed && !isDisplaced ? 0.7 : 1;
+
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        playHaptic(haptic);
+        onPress();
+      }}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[
+        style,
+        hasShadow && getShadowStyle(shadowOffset - displacement),
+        {
+          opacity: disabled ? 0.4 : pressOpacity,
+          transform: [{ translateX: displacement }, { translateY: displacement }],
+          transitionProperty: ['opacity', 'transform', 'boxShadow'],
+          transitionDuration: PRESS_DURATION_MS,
+        },
+      ]}
+      {...props}
+    />
+  );
+}

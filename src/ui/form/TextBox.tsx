@@ -1,0 +1,73 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+import { getMaxFontSizeMultiplier, type TextVariant } from '@/theme/typography';
+
+import { useTextStyle } from '../Text';
+import { useFieldStyles } from './Field';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  /** Read by screen readers. */
+  label: string;
+  variant?: TextVariant;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A bordered input without a visible label. Forms use `TextField` and `NumberField`. */
+export function TextBox({
+  label,
+  variant = 'bodyLarge',
+  isInvalid = false,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: TextBoxProps): ReactNode {
+  const { colors } = useTheme();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  // iOS misaligns the text of a single-line input that has a line height.
+  const { lineHeight, ...textStyle } = useTextStyle(variant, 'text');
+  return (
+    <View
+      style={[fieldStyles.box, isFocused && fieldStyles.focused, isInvalid && fieldStyles.invalid]}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.secondary}
+        maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[textStyle, styles.input, props.multiline && [styles.multiline, { lineHeight }]]}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top' },
+});
