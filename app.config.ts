@@ -1,0 +1,57 @@
+// Lets this file import the TypeScript plugins.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
+
+import { withBackupRules } from './plugins/withBackupRules';
+import { withReleaseSettings } from './plugins/withReleaseSettings';
+import { withReminders } from './plugins/withReminders';
+import { withWidgets } from './plugins/withWidgets';
+import { darkColors, lightColors } from './src/theme/colors';
+
+const config: ExpoConfig = {
+  name: 'Ovenward',
+  slug: 'ovenward',
+  scheme: 'ovenward',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    en: './assets/locales/en.json',
+    'zh-Hans': './assets/locales/zh-Hans.json',
+    'zh-Hant': './assets/locales/zh-Hant.json',
+  },
+  ios: { supportsTablet: false, config: { usesNonExemptEncryption: false } },
+  android: {
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: lightColors.highlight,
+    },
+  },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'] }],
+    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: lightColors.background,
+        dark: { backgroundColor: darkColors.background },
+      },
+    ],
+  ],
+};
+
+// The release settings come first: they set the application ids that the other plugins read.
+export default withPlugins(config, [
+  withReleaseSettings,
+  withReminders,
+  withWidgets,
+  withBackupRules,
+]);

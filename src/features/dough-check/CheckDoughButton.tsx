@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CheckDoughButton(_props: { bakeId: string }): ReactNode {
+  return null;
+}

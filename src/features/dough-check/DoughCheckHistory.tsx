@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DoughCheckHistory(_props: { bakeId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Services } from '@/services/services';
+
+export function startReconciliation(_services: Services): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,5 @@
+import type { DoughCheckClient } from '../doughCheckClient';
+
+export function createDeviceDoughCheckClient(): DoughCheckClient {
+  return {};
+}

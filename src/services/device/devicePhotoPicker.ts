@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../photoPicker';
+
+export function createDevicePhotoPicker(): PhotoPicker {
+  return {};
+}

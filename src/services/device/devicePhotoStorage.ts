@@ -1,0 +1,5 @@
+import type { PhotoStorage } from '../photoStorage';
+
+export function createDevicePhotoStorage(): PhotoStorage {
+  return {};
+}
