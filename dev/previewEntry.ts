@@ -1,0 +1,54 @@
+import { applyMigrations } from '@/db/migrate';
+import { startApp } from '@/root/startApp';
+import { loadSettings } from '@/state/settingsStore';
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { clear } from 'idb-keyval';
+import { createElement } from 'react';
+
+import type { PreviewServices } from './devServices';
+import { createPreviewSections } from './menu/previewSections';
+import { PreviewRoot } from './PreviewRoot';
+import { scenarios } from './scenarios/scenarios';
+import { createPreviewServices } from './services/previewServices';
+
+/** Removes the parameter from the address, so that a reload keeps the data and the clock. */
+function takeUrlParameter(name: string): string | null {
+  const url = new URL(location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  history.replaceState(null, '', url);
+  return value;
+}
+
+/** `names` is a comma-separated list of scenarios, applied in order. */
+async function applyScenarios(services: PreviewServices, names: string): Promise<void> {
+  applyMigrations(services.database.orm);
+  loadSettings(services.system.getPreferences(), {});
+  for (const name of names.split(',')) {
+    const scenario = scenarios[name];
+    if (!scenario) throw new RangeError(`Unknown scenario "${name}"`);
+    await scenario(services);
+  }
+}
+
+async function startPreview(): Promise<PreviewServices> {
+  const scenarioNames = takeUrlParameter('scenario');
+  const now = takeUrlParameter('now');
+  if (scenarioNames !== null) {
+    localStorage.clear();
+    await clear();
+  }
+  const services = await createPreviewServices();
+  if (now !== null) services.clock.setNow(Date.parse(now));
+  if (scenarioNames !== null) await applyScenarios(services, scenarioNames);
+  startApp(services);
+
+  // Browser tests drive the stand-ins through this global.
+  const commands = createPreviewSections(services).flatMap((section) => section.commands);
+  Object.assign(window, { preview: { services, commands, router } });
+  return services;
+}
+
+const startup = startPreview();
+registerRootComponent(() => createElement(PreviewRoot, { startup }));

@@ -1,0 +1,3 @@
+import type { Services } from '@/services/services';
+
+export function addSampleBakes(_services: Services): void {}

@@ -1,0 +1,3 @@
+import type { Services } from '@/services/services';
+
+export function addSampleRecipes(_services: Services): void {}

@@ -1,0 +1,7 @@
+import type { Sharing } from '@/services/sharing';
+
+export type PreviewSharing = Sharing;
+
+export function createPreviewSharing(): PreviewSharing {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Widgets } from '@/services/widgets';
+
+export type PreviewWidgets = Widgets;
+
+export function createPreviewWidgets(): PreviewWidgets {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '@/services/photoPicker';
+
+export function createFakePhotoPicker(): PhotoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoStorage } from '@/services/photoStorage';
+
+export function createFakePhotoStorage(): PhotoStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Printer } from '@/services/printer';
+
+export function createFakePrinter(): Printer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/sharing';
+
+export function createFakeSharing(): Sharing {
+  return {};
+}
