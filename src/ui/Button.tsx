@@ -31,6 +31,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: Glyph;
   isCompact?: boolean;
+  isLarge?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   /** Shares the width of a row equally with its siblings. */
@@ -44,6 +45,7 @@ export function Button({
   variant = 'outlined',
   icon,
   isCompact = false,
+  isLarge = false,
   isDisabled = false,
   isBusy = false,
   fills = false,
@@ -51,6 +53,7 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const { fill, foreground, hasShadow } = VARIANTS[variant];
+  const regularTextVariant = isCompact ? 'body' : 'button';
   return (
     <Touchable
       label={accessibilityLabel}
@@ -62,13 +65,14 @@ export function Button({
         styles.button,
         fill && [styles.outline, { backgroundColor: colors[fill] }],
         isCompact && styles.compact,
+        isLarge && styles.large,
         fills && styles.fill,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} size={18} color={foreground} />}
+      {!isBusy && icon && <Icon icon={icon} size={isLarge ? 26 : 18} color={foreground} />}
       <Text
-        variant={isCompact ? 'body' : 'button'}
+        variant={isLarge ? 'heading' : regularTextVariant}
         isBold
         color={foreground}
         align="center"
@@ -94,5 +98,6 @@ const useStyles = createThemedStyles(({ colors, buttonHeight, touchTarget }) => 
   },
   outline: { borderWidth: borderWidth.outline, borderColor: colors.outline },
   compact: { minHeight: touchTarget, paddingHorizontal: 14 },
+  large: { minHeight: buttonHeight + 24, borderRadius: radius.card },
   fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
 }));

@@ -6,8 +6,8 @@ import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { useSettingsStore } from '@/state/settingsStore';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/form/Field';
+import { SelectField } from '@/ui/form/PickerField';
 import { ListCard, SwitchRow } from '@/ui/ListRow';
 import { runAction } from '@/ui/overlay/toast';
 import { Section } from '@/ui/Section';
@@ -77,14 +77,12 @@ export function AppearanceSettings(): ReactNode {
             onChange={(theme) => saveChanges({ theme })}
           />
         </Field>
-        <Field label={t('settings.language')}>
-          <ChipGroup
-            label={t('settings.language')}
-            options={[{ value: 'system', label: t('settings.system') }, ...LANGUAGE_OPTIONS]}
-            value={settings.language}
-            onChange={(language) => saveChanges({ language })}
-          />
-        </Field>
+        <SelectField
+          label={t('settings.language')}
+          options={[{ value: 'system', label: t('settings.system') }, ...LANGUAGE_OPTIONS]}
+          value={settings.language}
+          onChange={(language) => saveChanges({ language })}
+        />
       </Card>
       <ListCard>
         <SwitchRow

@@ -25,6 +25,7 @@ it('takes the first-launch units from the system', async () => {
 it('translates the screen when the language changes', async () => {
   await renderApp(createTestServices(), '/settings');
 
+  await press('Language, System');
   await press('繁體中文', 'radio');
 
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
