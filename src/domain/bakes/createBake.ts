@@ -67,6 +67,11 @@ export function createBake(plan: BakePlan, now: number): Bake {
   );
 }
 
+/** The plan as a bake in which no step has started, whatever its `startAt`. For a preview. */
+export function previewBake(plan: BakePlan): Bake {
+  return createBake(plan, plan.startAt - 1);
+}
+
 /** The feeding follows the start time while the bake is planned and the starter is not yet fed. */
 export function shiftStarterFeeding(bake: Bake, offsetMs: number): StarterFeeding | null {
   const feeding = bake.starterFeeding;

@@ -1,5 +1,73 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+
+import { listRunningBakes } from '@/db/bakeRepository';
+import { bakes } from '@/db/tables/bakes';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
+import { listFocusesByUrgency } from '@/domain/bakes/bakeFocus';
+import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
+import { RetardOffer } from '@/features/bakes/RetardOffer';
+import { useNowForBakes } from '@/features/bakes/useBakes';
+import { FirstBakeSuggestions } from '@/features/recipes/FirstBakeSuggestions';
+import { ReminderBanner } from '@/features/reminders/ReminderBanner';
+import { TodayStarterCard } from '@/features/starters/TodayStarterCard';
+import { useLocalization } from '@/i18n/localization';
+import { EmptyState } from '@/ui/EmptyState';
+import { BreadIllustration } from '@/ui/illustrations/BreadIllustration';
+import { JarIllustration } from '@/ui/illustrations/JarIllustration';
+import { ScrollBody } from '@/ui/screen/ScrollBody';
+import { TabHeader, TabScreen } from '@/ui/screen/TabScreen';
+
+import { BakeSummaryCard } from './BakeSummaryCard';
+import { FeaturedBakeCard } from './FeaturedBakeCard';
+import { useSettledOrder } from './useSettledOrder';
 
 export function TodayScreen(): ReactNode {
-  return null;
+  const { t, formatDate } = useLocalization();
+  const runningBakes = useDatabaseQuery([bakes], listRunningBakes);
+  const now = useNowForBakes(runningBakes);
+  const focuses = useSettledOrder(listFocusesByUrgency(runningBakes, now));
+  const isEmpty = focuses.length === 0;
+  const planAction = { label: t('today.planBake'), onPress: () => router.navigate('/plan') };
+  return (
+    <TabScreen>
+      <ScrollBody>
+        <TabHeader
+          title={t('common.tabs.today')}
+          overline={formatDate(now, 'weekdayDayMonth')}
+          addAction={isEmpty ? undefined : planAction}
+        />
+        <ReminderBanner />
+        {isEmpty && (
+          <EmptyState
+            illustration={
+              <>
+                <JarIllustration phase="rising" size={132} />
+                <BreadIllustration appearance={DEFAULT_RECIPE_CONTENT.appearance} size={120} />
+              </>
+            }
+            title={t('today.emptyTitle')}
+            message={t('today.emptyMessage')}
+            primaryAction={planAction}
+            secondaryAction={{
+              label: t('today.browseRecipes'),
+              onPress: () => router.navigate('/recipes'),
+            }}
+          />
+        )}
+        {focuses.map((focus, index) => (
+          <Fragment key={focus.bake.id}>
+            {index === 0 ? (
+              <FeaturedBakeCard focus={focus} now={now} />
+            ) : (
+              <BakeSummaryCard focus={focus} now={now} />
+            )}
+            <RetardOffer bake={focus.bake} />
+          </Fragment>
+        ))}
+        <TodayStarterCard />
+        {isEmpty && <FirstBakeSuggestions />}
+      </ScrollBody>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+
+import type { BakeFocus } from '@/domain/bakes/bakeFocus';
+import { isTaskStep } from '@/domain/bakes/stepKinds';
+import { MINUTE_MS } from '@/domain/time';
+import type { DurationPart } from '@/i18n/durationFormatter';
+import { useLocalization, type Localization } from '@/i18n/localization';
+import { useServices } from '@/services/ServicesProvider';
+import { useClockSelector } from '@/services/useClock';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import { isTaskDue } from './focusPresentation';
+import { getCountdownCaption } from './stepTitles';
+
+// These are the only components that a clock tick re-renders.
+
+interface TimerReading {
+  /** Empty for a task that is due and not late. */
+  parts: DurationPart[];
+  caption: string | null;
+  /** The reading as one phrase, without what it counts down to: "18 min 42 s", "2 h overdue". */
+  text: string;
+}
+
+function readTimer(localization: Localization, focus: BakeFocus, now: number): TimerReading {
+  const { t, formatCountdown, getCountdownParts } = localization;
+  const { bake, event, status } = focus;
+  if (!isTaskDue(focus)) {
+    return {
+      parts: getCountdownParts(event.at - now),
+      caption: getCountdownCaption(localization, bake, event),
+      text: formatCountdown(event.at - now),
+    };
+  }
+  const lateMs = Math.floor((now - event.at) / MINUTE_MS) * MINUTE_MS;
+  const isTaskUnderWay =
+    status === 'due' && event.type === 'stepStart' && isTaskStep(event.step.kind);
+  if (lateMs <= 0 || isTaskUnderWay)
+    return { parts: [], caption: null, text: t('bakes.status.now') };
+  const lateness = status === 'overdue' ? 'overdue' : 'late';
+  const parts = getCountdownParts(lateMs).filter(({ value }) => value > 0);
+  const duration = parts.map(({ value, unit }) => `${value} ${unit}`).join(' ');
+  return {
+    parts,
+    caption: t(`bakes.status.${lateness}`),
+    text: t(`bakes.status.${lateness}By`, { duration }),
+  };
+}
+
+/** Re-renders when the displayed text changes: each second within the last hour, else each minute. */
+function useTimerReading(focus: BakeFocus): TimerReading {
+  const localization = useLocalization();
+  useClockSelector((now) => readTimer(localization, focus, now).text);
+  return readTimer(localization, focus, useServices().clock.getNow());
+}
+
+const SIZES = {
+  large: { value: 'numberDisplay', unit: 'heading', caption: 'bodyLarge' },
+  medium: { value: 'numberLarge', unit: 'button', caption: 'body' },
+} as const;
+
+interface FocusTimerProps {
+  focus: BakeFocus;
+  size: keyof typeof SIZES;
+  align?: 'flex-start' | 'center';
+}
+
+/** The countdown to the next event, or how late the due task is. */
+export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProps): ReactNode {
+  const { parts, caption, text } = useTimerReading(focus);
+  const variants = SIZES[size];
+  const label = isTaskDue(focus) ? text : `${text} ${caption ?? ''}`;
+  return (
+    <Column accessible role="timer" aria-label={label} gap="none" align={align}>
+      <Row align="baseline">
+        {parts.length === 0 && <Text variant={variants.value}>{text}</Text>}
+        {parts.map(({ value, unit }) => (
+          <Row key={unit} gap="xs" align="baseline">
+            <Text variant={variants.value} maxFontSizeMultiplier={1}>
+              {value}
+            </Text>
+            <Text variant={variants.unit} maxFontSizeMultiplier={1}>
+              {unit}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      {caption !== null && (
+        <Text variant={variants.caption} isBold>
+          {caption}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** `FocusTimer` as one short line, for a card that is not filled. */
+export function InlineFocusTimer({ focus }: { focus: BakeFocus }): ReactNode {
+  return (
+    <Text
+      role="timer"
+      variant="number"
+      maxFontSizeMultiplier={1.3}
+      color={isTaskDue(focus) ? 'primaryText' : 'secondaryText'}
+    >
+      {useTimerReading(focus).text}
+    </Text>
+  );
+}

@@ -1,0 +1,84 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getBakeFocus, type BakeFocus } from '@/domain/bakes/bakeFocus';
+import { useLocalization } from '@/i18n/localization';
+import { useServices } from '@/services/ServicesProvider';
+import { spacing } from '@/theme/tokens';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/layout';
+import { useBodyPadding } from '@/ui/screen/ScrollBody';
+import { StackScreen } from '@/ui/screen/StackScreen';
+import { Text } from '@/ui/Text';
+
+import { BakeButtons } from './BakeButtons';
+import { BakeScreen } from './BakeScreen';
+import { FocusIllustration } from './FocusIllustration';
+import {
+  formatNextEvents,
+  getFocusInstruction,
+  getFocusTitle,
+  getFocusTone,
+} from './focusPresentation';
+import { FocusTimer } from './FocusTimer';
+import { PhaseProgress } from './PhaseProgress';
+import { useNowForBakes, useStoredBake } from './useBakes';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.14;
+
+function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): ReactNode {
+  const localization = useLocalization();
+  const { system } = useServices();
+  const { height } = useWindowDimensions();
+  const { t } = localization;
+  const nextEvent = formatNextEvents(localization, focus, now, 1);
+  useFocusEffect(useCallback(() => system.keepScreenOn(), [system]));
+  return (
+    <StackScreen
+      title={focus.bake.recipe.title}
+      overline={t('bakes.action.kitchenMode')}
+      footer={
+        <Column fills>
+          <BakeButtons focus={focus} mainVariant="primary" isLarge />
+        </Column>
+      }
+    >
+      <ScrollView contentContainerStyle={[useBodyPadding(), styles.content]}>
+        <Card tone={getFocusTone(focus)} style={styles.card}>
+          <Column gap="xs" align="center">
+            <FocusIllustration focus={focus} size={height * ILLUSTRATION_HEIGHT_RATIO} />
+            <Text role="heading" variant="display" align="center">
+              {getFocusTitle(localization, focus)}
+            </Text>
+          </Column>
+          <FocusTimer focus={focus} size="large" align="center" />
+          <Text variant="title" align="center">
+            {getFocusInstruction(localization, focus)}
+          </Text>
+          <Column gap="sm">
+            <PhaseProgress focus={focus} />
+            {nextEvent !== '' && (
+              <Text variant="bodyLarge" isBold align="center">
+                {t('bakes.status.next')} · {nextEvent}
+              </Text>
+            )}
+          </Column>
+        </Card>
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+/** Kitchen mode. A bake that is not running shows its detail instead. */
+export function FullScreenStepScreen({ bakeId }: { bakeId: string }): ReactNode {
+  const storedBake = useStoredBake(bakeId);
+  const now = useNowForBakes(storedBake ? [storedBake] : []);
+  const focus = storedBake && getBakeFocus(storedBake, now);
+  return focus ? <FullScreenStep focus={focus} now={now} /> : <BakeScreen bakeId={bakeId} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
+});

@@ -1,0 +1,59 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import type { BakeEvent } from '@/domain/bakes/bakeEvents';
+import type { BakeFocus } from '@/domain/bakes/bakeFocus';
+import type { Localization } from '@/i18n/localization';
+import type { CardTone } from '@/ui/Card';
+
+import { getEventInstruction, getRemainingInstruction } from './stepInstructions';
+import { getEventTitle, getStepTitle } from './stepTitles';
+
+export function isTaskDue({ status }: BakeFocus): boolean {
+  return status === 'due' || status === 'overdue';
+}
+
+export function getFocusTone(focus: BakeFocus): CardTone {
+  return isTaskDue(focus) ? 'primary' : 'secondary';
+}
+
+/** The task that is due, otherwise the step under way. */
+export function getFocusTitle(localization: Localization, focus: BakeFocus): string {
+  if (isTaskDue(focus)) return getEventTitle(localization, focus.bake, focus.event);
+  if (focus.status === 'planned') return localization.t('bakes.status.planned');
+  return getStepTitle(localization, focus.bake, focus.step);
+}
+
+export function getFocusInstruction(localization: Localization, focus: BakeFocus): string {
+  return focus.status === 'waiting'
+    ? getRemainingInstruction(localization, focus.bake, focus.step)
+    : getEventInstruction(localization, focus.bake, focus.event);
+}
+
+/** The events that have yet to come, soonest first. */
+function listNextEvents(focus: BakeFocus): BakeEvent[] {
+  return isTaskDue(focus) ? focus.laterEvents : [focus.event, ...focus.laterEvents];
+}
+
+/** The next `eventCount` events with their times: "Fold 3:40 PM · Shape 7:10 PM". Only the first fold counts. */
+export function formatNextEvents(
+  localization: Localization,
+  focus: BakeFocus,
+  now: number,
+  eventCount: number,
+): string {
+  const { t, formatTime, formatDayTime } = localization;
+  const events = listNextEvents(focus);
+  const isFold = (event: BakeEvent): boolean =>
+    event.type === 'stepStart' && event.step.kind === 'fold';
+  const firstFold = events.find(isFold);
+  return events
+    .filter((event) => !isFold(event) || event === firstFold)
+    .slice(0, eventCount)
+    .map((event) => {
+      const title = isFold(event)
+        ? t('bakes.event.fold')
+        : getEventTitle(localization, focus.bake, event);
+      return `${title} ${isSameDay(event.at, now) ? formatTime(event.at) : formatDayTime(event.at, now)}`;
+    })
+    .join(' · ');
+}

@@ -1,0 +1,156 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLocalization, type Localization } from '@/i18n/localization';
+import { createThemedStyles } from '@/theme/theme';
+import { borderWidth, radius, spacing } from '@/theme/tokens';
+import { Badge } from '@/ui/Badge';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { MARKER_SIZE, TimelineMarker, type MarkerState } from './TimelineMarker';
+
+const MAX_FONT_SCALE = 1.3;
+
+export interface TimelineRowProps {
+  at: number;
+  title: string;
+  state: MarkerState;
+  duration?: string;
+  warning?: string | null;
+  onPress?: () => void;
+  /** Shown below the title. */
+  details?: ReactNode;
+  isFirst?: boolean;
+  isLast?: boolean;
+}
+
+function describeState({ t }: Localization, state: MarkerState): string | null {
+  if (state === 'pending' || state === 'goal') return null;
+  return t(`bakes.timeline.${state === 'due' ? 'current' : state}`);
+}
+
+export function TimelineRow({
+  at,
+  title,
+  state,
+  duration,
+  warning,
+  onPress,
+  details,
+  isFirst,
+  isLast,
+}: TimelineRowProps): ReactNode {
+  const localization = useLocalization();
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const timeWidth = (localization.uses24HourClock ? 46 : 72) * fontScale;
+  const markerLeft = spacing.sm + timeWidth + spacing.sm;
+  const isPast = state === 'done' || state === 'skipped';
+  const color = isPast ? 'textMuted' : 'text';
+  const time = state === 'skipped' ? null : localization.formatTime(at);
+  const stateText = describeState(localization, state);
+  const label = [title, time, state !== 'skipped' && duration, stateText]
+    .filter(Boolean)
+    .join(', ');
+
+  const summary = (
+    <>
+      <Text
+        variant="numberSmall"
+        color={color}
+        align="right"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.fixed, { width: timeWidth }]}
+      >
+        {time}
+      </Text>
+      <TimelineMarker state={state} />
+      <View style={styles.title}>
+        <Text
+          isBold={!isPast}
+          color={color}
+          maxFontSizeMultiplier={1.5}
+          style={state === 'skipped' && styles.struck}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+          {state === 'skipped' ? stateText : duration}
+        </Text>
+      </View>
+    </>
+  );
+
+  return (
+    <View
+      style={[styles.row, state === 'current' && styles.current, state === 'due' && styles.due]}
+    >
+      <View
+        style={[
+          styles.rail,
+          { left: markerLeft + (MARKER_SIZE - borderWidth.outline) / 2 },
+          isFirst && styles.firstRail,
+          isLast && styles.lastRail,
+        ]}
+      />
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={styles.summary}>
+          {summary}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label} style={styles.summary}>
+          {summary}
+        </View>
+      )}
+      {(Boolean(warning) || Boolean(details)) && (
+        <Column
+          gap="sm"
+          align="flex-start"
+          style={[styles.details, { marginLeft: markerLeft + MARKER_SIZE + spacing.sm }]}
+        >
+          {warning ? <Badge tint="warning" label={warning} /> : null}
+          {details}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
+  row: { borderRadius: radius.inset },
+  current: { backgroundColor: colors.secondaryTint },
+  due: { backgroundColor: colors.primaryTint },
+  rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: borderWidth.outline,
+    backgroundColor: colors.border,
+    opacity: 0.5,
+  },
+  firstRail: { top: touchTarget / 2 },
+  lastRail: { height: touchTarget / 2 },
+  summary: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  fixed: { flexShrink: 0 },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  struck: { textDecorationLine: 'line-through' },
+  details: { marginTop: -spacing.xs, paddingRight: spacing.sm, paddingBottom: spacing.md },
+}));
