@@ -1,0 +1,42 @@
+import { asc, eq } from 'drizzle-orm';
+
+import { starterSchema, type Starter } from '@/domain/starters/starter';
+import type { Database } from '@/services/database';
+
+import { feedings } from './tables/feedings';
+import { starters } from './tables/starters';
+
+export function findStarter(database: Database, starterId: string): Starter | null {
+  const [row] = database.orm.select().from(starters).where(eq(starters.id, starterId)).all();
+  return row ? starterSchema.parse(row) : null;
+}
+
+/** Every starter, archived or not, oldest first. */
+export function listStarters(database: Database): Starter[] {
+  const rows = database.orm.select().from(starters).orderBy(asc(starters.createdAt)).all();
+  return rows.map((row) => starterSchema.parse(row));
+}
+
+/** The starters that are not archived, oldest first. */
+export function listActiveStarters(database: Database): Starter[] {
+  return listStarters(database).filter((starter) => !starter.archived);
+}
+
+/** Inserts the starter, or replaces the one with its id. */
+export function saveStarter(database: Database, starter: Starter): void {
+  const row = starterSchema.parse(starter);
+  database.write([starters], () =>
+    database.orm
+      .insert(starters)
+      .values(row)
+      .onConflictDoUpdate({ target: starters.id, set: row })
+      .run(),
+  );
+}
+
+/** Deletes the starter and, by cascade, its feedings. */
+export function deleteStarter(database: Database, starterId: string): void {
+  database.write([starters, feedings], () =>
+    database.orm.delete(starters).where(eq(starters.id, starterId)).run(),
+  );
+}
