@@ -34,6 +34,34 @@ CREATE TABLE `bakes` (
 --> statement-breakpoint
 CREATE INDEX `bakes_status` ON `bakes` (`status`);--> statement-breakpoint
 CREATE INDEX `bakes_start_at` ON `bakes` (`start_at`);--> statement-breakpoint
+CREATE TABLE `feedings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`starter_id` text NOT NULL,
+	`fed_at` integer NOT NULL,
+	`seed_g` real NOT NULL,
+	`flour_g` real NOT NULL,
+	`water_g` real NOT NULL,
+	`flour_type` text NOT NULL,
+	`temp_c` real NOT NULL,
+	`storage` text NOT NULL,
+	`rise_ratio` real,
+	`hours_to_peak` real,
+	`note` text NOT NULL,
+	FOREIGN KEY (`starter_id`) REFERENCES `starters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `feedings_starter_id_fed_at` ON `feedings` (`starter_id`,`fed_at`);--> statement-breakpoint
+CREATE TABLE `starters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`flour_type` text NOT NULL,
+	`hydration_pct` real NOT NULL,
+	`created_at` integer NOT NULL,
+	`archived` integer NOT NULL,
+	`feeding_reminder_on` integer NOT NULL,
+	`peak_reminder_on` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
