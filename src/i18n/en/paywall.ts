@@ -1,1 +1,1 @@
-export const paywall = {};
+export const paywall = { title: 'Ovenward Pro', purchase: 'Subscribe', restore: 'Restore' };
