@@ -1,7 +1,7 @@
 // Lets this file import the TypeScript plugins.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
 
 import { withBackupRules } from './plugins/withBackupRules';
@@ -48,10 +48,13 @@ const config: ExpoConfig = {
   ],
 };
 
-// The release settings come first: they set the application ids that the other plugins read.
-export default withPlugins(config, [
-  withReleaseSettings,
-  withReminders,
-  withWidgets,
-  withBackupRules,
-]);
+export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // `withPlugins` needs the project root. The release settings come first, because they set the
+  // application ids that the other plugins read.
+  return withPlugins({ ...config, _internal: { projectRoot } }, [
+    withReleaseSettings,
+    withReminders,
+    withWidgets,
+    withBackupRules,
+  ]);
+}
