@@ -51,6 +51,32 @@ CREATE TABLE `feedings` (
 );
 --> statement-breakpoint
 CREATE INDEX `feedings_starter_id_fed_at` ON `feedings` (`starter_id`,`fed_at`);--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`description` text NOT NULL,
+	`category` text NOT NULL,
+	`difficulty` text NOT NULL,
+	`appearance` text NOT NULL,
+	`yield_count` integer NOT NULL,
+	`yield_unit` text NOT NULL,
+	`flour_g` real NOT NULL,
+	`flours` text NOT NULL,
+	`hydration_pct` real NOT NULL,
+	`starter_pct` real NOT NULL,
+	`salt_pct` real NOT NULL,
+	`extras` text NOT NULL,
+	`autolyse_minutes` integer NOT NULL,
+	`fold_sets` integer NOT NULL,
+	`proof_minutes` integer NOT NULL,
+	`retard_hours` real NOT NULL,
+	`bake_minutes` integer NOT NULL,
+	`oven_temp_c` real NOT NULL,
+	`method` text NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `recipes_updated_at` ON `recipes` (`updated_at`);--> statement-breakpoint
 CREATE TABLE `starters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
