@@ -168,6 +168,9 @@ describe('photo file', () => {
 });
 
 describe('unfinished upload', () => {
+  // Enough for one upload of unknown length.
+  const uploadBudgetBytes = 1.5 * PHOTO_LIMITS.maxBytes;
+
   it('is rejected as soon as it exceeds the size limit', async () => {
     const { url } = await startTestServer();
 
@@ -185,16 +188,16 @@ describe('unfinished upload', () => {
     });
   });
 
-  it('counts against the limit on active requests', async () => {
-    const { url } = await startTestServer({ maxActiveRequests: 1, uploadTimeoutMs: 1000 });
+  it('counts against the memory budget', async () => {
+    const { url } = await startTestServer({ uploadBudgetBytes, uploadTimeoutMs: 1000 });
 
     const results = await Promise.all([1, 2].map(() => postUnfinishedUpload(url, 1000)));
 
     expect(results.map(({ reason }) => reason).sort()).toEqual(['rateLimited', 'uploadTimeout']);
   });
 
-  it('stops counting as active after its timeout', async () => {
-    const { url } = await startTestServer({ maxActiveRequests: 1, uploadTimeoutMs: 100 });
+  it('releases its reservation after its timeout', async () => {
+    const { url } = await startTestServer({ uploadBudgetBytes, uploadTimeoutMs: 100 });
     await postUnfinishedUpload(url, 1000);
 
     expect(await postUnfinishedUpload(url, 1000)).toMatchObject({ reason: 'uploadTimeout' });

@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance, LogController } from 'fastify';
 
 import { checkDough } from './checkDough';
+import { createMemoryBudget } from './http/memoryBudget';
 import { negotiateLanguage } from './http/negotiateLanguage';
 import { readUpload } from './http/readUpload';
 import { RequestError } from './requestError';
@@ -17,8 +18,8 @@ export interface ServerOptions {
   trustedProxies?: string;
   /** Per client address. */
   rateLimitPerMinute?: number;
-  /** Bounds the number of uploads in memory. Further requests get 429. */
-  maxActiveRequests?: number;
+  /** Bounds the total size of the uploads in progress. Further requests get 429. */
+  uploadBudgetBytes?: number;
   /** The default is shorter than the app's 30 s timeout, so that the app receives the cause. */
   uploadTimeoutMs?: number;
   /** Receives JSON log lines. By default nothing is logged. */
@@ -36,7 +37,7 @@ export async function buildServer({
   allowedOrigin,
   trustedProxies,
   rateLimitPerMinute = 20,
-  maxActiveRequests = 24,
+  uploadBudgetBytes = 84 * 1024 * 1024,
   uploadTimeoutMs = 20 * SECOND_MS,
   logStream,
 }: ServerOptions = {}): Promise<FastifyInstance> {
@@ -81,27 +82,16 @@ export async function buildServer({
   server.removeAllContentTypeParsers();
   await server.register(multipart);
 
-  let activeRequestCount = 0;
-
-  server.post(DOUGH_CHECK_PATH, async (request, reply) => {
-    if (activeRequestCount >= maxActiveRequests) {
-      reply.header('retry-after', 5);
-      throw new RequestError(
-        'rateLimited',
-        `${maxActiveRequests} requests are already in progress`,
-      );
-    }
-    activeRequestCount += 1;
-    try {
+  const runWithinBudget = createMemoryBudget(uploadBudgetBytes);
+  server.post(DOUGH_CHECK_PATH, (request, reply) =>
+    runWithinBudget(request.headers['content-length'], async () => {
       const { photo, fields } = await readUpload(request, uploadTimeoutMs);
       const language = negotiateLanguage(request.headers['accept-language']);
       const result = await checkDough(photo, fields, language);
       reply.headers({ 'cache-control': 'no-store', 'content-language': language });
       return result;
-    } finally {
-      activeRequestCount -= 1;
-    }
-  });
+    }),
+  );
 
   return server;
 }

@@ -52,14 +52,14 @@ describe('verdict from the photo alone', () => {
   it('is under, with low confidence, without bubbles', async () => {
     expect(await checkGeneratedPhoto({ smallBubbleCount: 0 })).toMatchObject({
       verdict: 'under',
-      confidence: 0.46,
+      confidence: 0.4,
     });
   });
 
   it('is perfect, with low confidence, with many bubbles', async () => {
     expect(await checkGeneratedPhoto({ smallBubbleCount: 100 })).toMatchObject({
       verdict: 'perfect',
-      confidence: 0.42,
+      confidence: 0.4,
     });
   });
 });

@@ -1,4 +1,8 @@
-import type { DoughCheckError, ErrorReason } from '../../src/domain/doughCheck/contract';
+import {
+  type DoughCheckError,
+  type ErrorReason,
+  PHOTO_LIMITS,
+} from '../../src/domain/doughCheck/contract';
 
 const STATUS_CODES: Record<ErrorReason, number> = {
   invalidRequest: 400,
@@ -30,4 +34,8 @@ export class RequestError extends Error {
   toResponseBody(): DoughCheckError {
     return { reason: this.reason, message: this.message };
   }
+}
+
+export function createPhotoTooLargeError(): RequestError {
+  return new RequestError('photoTooLarge', `photo must be at most ${PHOTO_LIMITS.maxBytes} bytes`);
 }

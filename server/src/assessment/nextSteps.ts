@@ -1,5 +1,5 @@
 import { resolvePhase } from './phase';
-import { estimateReadiness, listEstimates } from './readiness';
+import { estimateReadiness, isPhotoOnly } from './readiness';
 import type { DoughCheckFields, Verdict } from '../../../src/domain/doughCheck/contract';
 import { clamp } from '../../../src/domain/math';
 import { DEFAULT_RECIPE_CONTENT } from '../../../src/domain/recipes/recipe';
@@ -115,6 +115,6 @@ export function listNextSteps(
   return [
     ...STEP_BUILDERS[phase](verdict, fields, messages),
     ...(isWaitingInRoom ? listRoomSteps(fields.roomTempC, messages) : []),
-    ...(listEstimates(fields).length === 0 ? [messages.photoOnlyCaution] : []),
+    ...(isPhotoOnly(fields) ? [messages.photoOnlyCaution] : []),
   ];
 }

@@ -19,6 +19,8 @@ const PRIOR: NormalDistribution = { mean: -0.1, standardDeviation: 0.4 };
 const POKE_READINESS: Record<PokeResponse, number> = { fast: -0.5, slow: 0, none: 0.5 };
 /** The weights of time, rise and poke are not fitted to outcomes, so no verdict is certain. */
 const MAX_CONFIDENCE = 0.85;
+/** About the held-out accuracy of a verdict from the photo alone. */
+const MAX_PHOTO_ONLY_CONFIDENCE = 0.4;
 
 export interface Assessment {
   verdict: Verdict;
@@ -30,7 +32,7 @@ function createEstimate(mean: number, standardDeviation: number): NormalDistribu
 }
 
 /** One estimate for each optional field that applies to the phase. */
-export function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
+function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
   const { progressRatio, risePct, pokeResponse, roomTempC } = fields;
   const phase = resolvePhase(fields);
   const isCold = phase === 'retard';
@@ -50,6 +52,10 @@ export function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
     estimates.push(createEstimate(POKE_READINESS[pokeResponse], isCold ? 0.35 : 0.18));
   }
   return estimates;
+}
+
+export function isPhotoOnly(fields: DoughCheckFields): boolean {
+  return listEstimates(fields).length === 0;
 }
 
 function combineByPrecision(estimates: readonly NormalDistribution[]): NormalDistribution {
@@ -90,5 +96,6 @@ export function assessReadiness(
     weights[next] > weights[best] ? next : best,
   );
   const probability = weights[verdict] / calculateSum(Object.values(weights));
-  return { verdict, confidence: roundTo(Math.min(probability, MAX_CONFIDENCE), 2) };
+  const maxConfidence = isPhotoOnly(fields) ? MAX_PHOTO_ONLY_CONFIDENCE : MAX_CONFIDENCE;
+  return { verdict, confidence: roundTo(Math.min(probability, maxConfidence), 2) };
 }

@@ -6,7 +6,7 @@ import {
   PHOTO_FIELD_NAME,
   PHOTO_LIMITS,
 } from '../../../src/domain/doughCheck/contract';
-import { RequestError } from '../requestError';
+import { createPhotoTooLargeError, RequestError } from '../requestError';
 import { parseFields } from './parseFields';
 
 const MAX_FIELD_BYTES = 64;
@@ -24,10 +24,7 @@ export interface Upload {
 
 /** Rejects at the size limit. `toBuffer` alone would first read the rest of an oversized file. */
 function readPhoto(part: MultipartFile): Promise<Buffer> {
-  const error = new RequestError(
-    'photoTooLarge',
-    `photo must be at most ${PHOTO_LIMITS.maxBytes} bytes`,
-  );
+  const error = createPhotoTooLargeError();
   return new Promise((resolve, reject) => {
     part.file.once('limit', () => reject(error));
     part.toBuffer().then(resolve, (cause: Error) => reject(part.file.truncated ? error : cause));
