@@ -1,0 +1,130 @@
+import { addMonths } from 'date-fns/addMonths';
+import { and, asc, avg, count, desc, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
+
+import { bakeSchema, type Bake } from '@/domain/bakes/bake';
+import { bakeLogSchema, type BakeLog } from '@/domain/journal/bakeLog';
+import type { MonthSummary } from '@/domain/journal/months';
+import { assertCanCreate } from '@/domain/tier';
+import type { Database } from '@/services/database';
+
+import { bakeLogs } from './tables/bakeLogs';
+import { bakes } from './tables/bakes';
+
+function findLatestWhere(database: Database, condition: SQL | undefined): BakeLog | null {
+  const [row] = database.orm
+    .select()
+    .from(bakeLogs)
+    .where(condition)
+    .orderBy(desc(bakeLogs.bakedAt))
+    .limit(1)
+    .all();
+  return row ? bakeLogSchema.parse(row) : null;
+}
+
+export function findBakeLog(database: Database, bakeLogId: string): BakeLog | null {
+  return findLatestWhere(database, eq(bakeLogs.id, bakeLogId));
+}
+
+export function findBakeLogByBakeId(database: Database, bakeId: string): BakeLog | null {
+  return findLatestWhere(database, eq(bakeLogs.bakeId, bakeId));
+}
+
+/** The latest entry with this title that was baked before `bakedAt`. */
+export function findPreviousBakeLog(
+  database: Database,
+  title: string,
+  bakedAt: number,
+): BakeLog | null {
+  return findLatestWhere(database, and(eq(bakeLogs.title, title), lt(bakeLogs.bakedAt, bakedAt)));
+}
+
+/** Every entry, oldest first. */
+export function listBakeLogs(database: Database): BakeLog[] {
+  const rows = database.orm.select().from(bakeLogs).orderBy(asc(bakeLogs.bakedAt)).all();
+  return rows.map((row) => bakeLogSchema.parse(row));
+}
+
+/** Newest first. */
+export function listRecentBakeLogs(database: Database, limit: number): BakeLog[] {
+  return database.orm
+    .select()
+    .from(bakeLogs)
+    .orderBy(desc(bakeLogs.bakedAt))
+    .limit(limit)
+    .all()
+    .map((row) => bakeLogSchema.parse(row));
+}
+
+export function countBakeLogs(database: Database): number {
+  const [row] = database.orm.select({ total: count() }).from(bakeLogs).all();
+  return row?.total ?? 0;
+}
+
+export function findEarliestBakedAt(database: Database): number | null {
+  const [row] = database.orm
+    .select({ bakedAt: bakeLogs.bakedAt })
+    .from(bakeLogs)
+    .orderBy(asc(bakeLogs.bakedAt))
+    .limit(1)
+    .all();
+  return row?.bakedAt ?? null;
+}
+
+/** `monthStartAt` is local midnight on the first of the month. */
+export function getMonthSummary(database: Database, monthStartAt: number): MonthSummary {
+  const nextMonthStartAt = addMonths(monthStartAt, 1).getTime();
+  const [row] = database.orm
+    .select({ bakeCount: count(), averageCrumb: avg(bakeLogs.crumbRating).mapWith(Number) })
+    .from(bakeLogs)
+    .where(and(gte(bakeLogs.bakedAt, monthStartAt), lt(bakeLogs.bakedAt, nextMonthStartAt)))
+    .all();
+  return { monthStartAt, bakeCount: row?.bakeCount ?? 0, averageCrumb: row?.averageCrumb ?? null };
+}
+
+/** Finished bakes that have no entry, latest start first. */
+export function listUnloggedBakes(database: Database, limit: number): Bake[] {
+  const entriesOfBake = database.orm
+    .select({ id: bakeLogs.id })
+    .from(bakeLogs)
+    .where(eq(bakeLogs.bakeId, bakes.id));
+  return database.orm
+    .select()
+    .from(bakes)
+    .where(and(eq(bakes.status, 'done'), notExists(entriesOfBake)))
+    .orderBy(desc(bakes.startAt))
+    .limit(limit)
+    .all()
+    .map((row) => bakeSchema.parse(row));
+}
+
+export function isPhotoInBakeLog(database: Database, fileName: string): boolean {
+  const hasPhoto = sql`exists (select 1 from json_each(${bakeLogs.photos})
+    where json_extract(value, '$.fileName') = ${fileName})`;
+  return findLatestWhere(database, hasPhoto) !== null;
+}
+
+/** Inserts or replaces the entry regardless of the free limit, as Undo and an import must. */
+export function saveBakeLog(database: Database, bakeLog: BakeLog): void {
+  const row = bakeLogSchema.parse(bakeLog);
+  database.write([bakeLogs], () =>
+    database.orm
+      .insert(bakeLogs)
+      .values(row)
+      .onConflictDoUpdate({ target: bakeLogs.id, set: row })
+      .run(),
+  );
+}
+
+/** Like `saveBakeLog`, but throws `FreeLimitError` for a new entry beyond the free limit. */
+export function saveBakeLogWithinLimit(database: Database, bakeLog: BakeLog, isPro: boolean): void {
+  if (!findBakeLog(database, bakeLog.id)) {
+    assertCanCreate('bakeLogs', countBakeLogs(database), isPro);
+  }
+  saveBakeLog(database, bakeLog);
+}
+
+export function deleteBakeLog(database: Database, bakeLogId: string): void {
+  database.write([bakeLogs], () =>
+    database.orm.delete(bakeLogs).where(eq(bakeLogs.id, bakeLogId)).run(),
+  );
+}
