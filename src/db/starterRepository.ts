@@ -1,6 +1,7 @@
 import { asc, eq } from 'drizzle-orm';
 
 import { starterSchema, type Starter } from '@/domain/starters/starter';
+import { assertCanCreate } from '@/domain/tier';
 import type { Database } from '@/services/database';
 
 import { feedings } from './tables/feedings';
@@ -32,6 +33,13 @@ export function saveStarter(database: Database, starter: Starter): void {
       .onConflictDoUpdate({ target: starters.id, set: row })
       .run(),
   );
+}
+
+/** Saves a new or restored starter as unarchived. Throws `FreeLimitError` at the free limit. */
+export function activateStarter(database: Database, starter: Starter, isPro: boolean): void {
+  const otherStarters = listActiveStarters(database).filter(({ id }) => id !== starter.id);
+  assertCanCreate('starters', otherStarters.length, isPro);
+  saveStarter(database, { ...starter, archived: false });
 }
 
 /** Deletes the starter and, by cascade, its feedings. */

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+export function openStarter(starterId: string): void {
+  router.navigate(`/starters/${starterId}`);
+}
+
+/** Without `starterId` the form adds a starter. */
+export function openStarterForm(starterId?: string): void {
+  router.navigate({ pathname: '/edit-starter', params: starterId ? { starterId } : {} });
+}
+
+/** Without `feedingId` the form logs a new feeding. */
+export function openFeedingForm(params: { starterId: string; feedingId?: string }): void {
+  router.navigate({ pathname: '/log-feeding', params });
+}
