@@ -52,7 +52,7 @@ defineScreenshot('bake-room-temperature', {
   scenario: 'bake-bulk',
   arrange: async (page, t) => {
     await press(page, t('common.more'));
-    await press(page, t('bakes.temperature.title'));
+    await press(page, new RegExp(`^${t('bakes.temperature.title')}`));
   },
 });
 defineScreenshot('bake-end-early', {

@@ -1,5 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { findStarter } from '@/db/starterRepository';
+import { starters } from '@/db/tables/starters';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import { isBakeRunning, type Bake } from '@/domain/bakes/bake';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
@@ -13,6 +16,11 @@ import { showFeedingDialog, showStepDialog } from './StepDialog';
 import { StepTimeline } from './timeline/StepTimeline';
 
 type Section = 'steps' | 'ingredients' | 'method';
+
+function BakeIngredients({ bake }: { bake: Bake }): ReactNode {
+  const starter = useDatabaseQuery([starters], findStarter, bake.starterId ?? '');
+  return <IngredientList recipe={bake.recipe} starterHydrationPct={starter?.hydrationPct} />;
+}
 
 /** Steps, Ingredients and, for a recipe that has one, Method. `bake` must be advanced to `now`. */
 export function BakeSections({ bake, now }: { bake: Bake; now: number }): ReactNode {
@@ -42,7 +50,7 @@ export function BakeSections({ bake, now }: { bake: Bake; now: number }): ReactN
           {t('bakes.timeline.hint')}
         </Text>
       )}
-      {section === 'ingredients' && <IngredientList recipe={bake.recipe} />}
+      {section === 'ingredients' && <BakeIngredients bake={bake} />}
       {section === 'method' && <MethodList method={bake.recipe.method} />}
     </>
   );

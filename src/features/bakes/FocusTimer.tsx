@@ -73,7 +73,7 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
   const label = isTaskDue(focus) ? text : `${text} ${caption ?? ''}`;
   return (
     <Column accessible role="timer" aria-label={label} gap="none" align={align}>
-      <Row align="baseline">
+      <Row align="baseline" justify={align} wraps style={{ rowGap: 0 }}>
         {parts.length === 0 && <Text variant={variants.value}>{text}</Text>}
         {parts.map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">
@@ -85,8 +85,9 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
             </Text>
           </Row>
         ))}
+        {isTaskDue(focus) && caption !== null && <Text variant={variants.unit}>{caption}</Text>}
       </Row>
-      {caption !== null && (
+      {!isTaskDue(focus) && (
         <Text variant={variants.caption} isBold>
           {caption}
         </Text>

@@ -5,6 +5,8 @@ import { confirmEvent } from '@/domain/bakes/bakeEvents';
 import { delayRemainingSteps } from '@/domain/bakes/delayBake';
 import type { Services } from '@/services/services';
 
+import { syncFeedingLog } from './starterFeedingLog';
+
 // Nothing here needs React, so a background handler can call it.
 
 export type BakeServices = Pick<Services, 'database' | 'clock'>;
@@ -14,29 +16,36 @@ export interface BakeChange {
   after: Bake;
 }
 
+function saveChange({ database, clock }: BakeServices, { before, after }: BakeChange): void {
+  database.write([bakes], () => {
+    saveBake(database, after);
+    syncFeedingLog(database, before, after, clock.getNow());
+  });
+}
+
 /**
  * Applies a domain rule to the stored bake in one transaction. Returns null when the bake does not
  * exist or the rule does not apply to it.
  */
 export function changeBake(
-  { database, clock }: BakeServices,
+  services: BakeServices,
   bakeId: string,
   applyRule: (bake: Bake, now: number) => Bake,
 ): BakeChange | null {
-  const before = findBake(database, bakeId);
+  const before = findBake(services.database, bakeId);
   if (!before) return null;
-  const after = applyRule(before, clock.getNow());
+  const after = applyRule(before, services.clock.getNow());
   if (after === before) return null;
-  database.write([bakes], () => saveBake(database, after));
+  saveChange(services, { before, after });
   return { before, after };
 }
 
 /** Returns false, and changes nothing, when something else has changed the bake since `change`. */
-export function undoBakeChange({ database }: BakeServices, { before, after }: BakeChange): boolean {
+export function undoBakeChange(services: BakeServices, { before, after }: BakeChange): boolean {
   // Parsing gives both values the schema's key order.
   const expectedJson = JSON.stringify(bakeSchema.parse(after));
-  if (JSON.stringify(findBake(database, after.id)) !== expectedJson) return false;
-  saveBake(database, before);
+  if (JSON.stringify(findBake(services.database, after.id)) !== expectedJson) return false;
+  saveChange(services, { before: after, after: before });
   return true;
 }
 

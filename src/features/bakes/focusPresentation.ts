@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import type { Bake } from '@/domain/bakes/bake';
 import type { BakeEvent } from '@/domain/bakes/bakeEvents';
 import type { BakeFocus } from '@/domain/bakes/bakeFocus';
 import type { Localization } from '@/i18n/localization';
@@ -34,26 +35,33 @@ function listNextEvents(focus: BakeFocus): BakeEvent[] {
   return isTaskDue(focus) ? focus.laterEvents : [focus.event, ...focus.laterEvents];
 }
 
-/** The next `eventCount` events with their times: "Fold 3:40 PM · Shape 7:10 PM". Only the first fold counts. */
+function isFoldEvent(event: BakeEvent): boolean {
+  return event.type === 'stepStart' && event.step.kind === 'fold';
+}
+
+function getShortEventTitle(localization: Localization, bake: Bake, event: BakeEvent): string {
+  if (isFoldEvent(event)) return localization.t('bakes.event.fold');
+  return event.type === 'stepStart'
+    ? getStepTitle(localization, bake, event.step)
+    : getEventTitle(localization, bake, event);
+}
+
+/** The next `eventCount` events, with at most one fold: "Fold 3:40 PM · Shape 7:10 PM". */
 export function formatNextEvents(
   localization: Localization,
   focus: BakeFocus,
   now: number,
   eventCount: number,
 ): string {
-  const { t, formatTime, formatDayTime } = localization;
+  const { formatTime, formatDayTime } = localization;
   const events = listNextEvents(focus);
-  const isFold = (event: BakeEvent): boolean =>
-    event.type === 'stepStart' && event.step.kind === 'fold';
-  const firstFold = events.find(isFold);
+  const firstFold = events.find(isFoldEvent);
   return events
-    .filter((event) => !isFold(event) || event === firstFold)
+    .filter((event) => !isFoldEvent(event) || event === firstFold)
     .slice(0, eventCount)
     .map((event) => {
-      const title = isFold(event)
-        ? t('bakes.event.fold')
-        : getEventTitle(localization, focus.bake, event);
-      return `${title} ${isSameDay(event.at, now) ? formatTime(event.at) : formatDayTime(event.at, now)}`;
+      const time = isSameDay(event.at, now) ? formatTime(event.at) : formatDayTime(event.at, now);
+      return `${getShortEventTitle(localization, focus.bake, event)} ${time}`;
     })
     .join(' · ');
 }

@@ -26,7 +26,8 @@ import { BakeLink } from './BakeLink';
 export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number }): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const nextEvents = formatNextEvents(localization, focus, now, 2);
+  const hasInstruction = isTaskDue(focus) || focus.event.type === 'feeding';
+  const nextEvents = formatNextEvents(localization, focus, now, isTaskDue(focus) ? 1 : 2);
   return (
     <Card tone={getFocusTone(focus)}>
       <BakeLink focus={focus} now={now}>
@@ -47,7 +48,7 @@ export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number
           </Row>
           <FocusTimer focus={focus} size="large" />
         </Column>
-        {(isTaskDue(focus) || focus.event.type === 'feeding') && (
+        {hasInstruction && (
           <Text variant="bodyLarge">{getFocusInstruction(localization, focus)}</Text>
         )}
         <PhaseProgress focus={focus} />

@@ -20,7 +20,7 @@ export const bakes = {
     finish: 'Out of the oven',
   },
   until: {
-    feeding: 'until the starter’s feed',
+    feeding: 'until feeding',
     mix: 'until mixing',
     autolyse: 'until the autolyse',
     bulk: 'until the starter goes in',
@@ -29,7 +29,7 @@ export const bakes = {
     proof: 'until the proof',
     retard: 'until the fridge',
     preheat: 'until the preheat',
-    bake: 'until it goes in the oven',
+    bake: 'until baking',
     finish: 'until it comes out',
   },
   instruction: {
@@ -108,6 +108,7 @@ export const bakes = {
     done: 'Done',
     current: 'Current step',
     skipped: 'Skipped',
+    earlierSteps: 'Show {{count}} earlier steps',
     hint: 'Tap a step to see how it’s done, start it now or skip it.',
   },
   section: { label: 'Bake details', steps: 'Steps', ingredients: 'Ingredients', method: 'Method' },
@@ -166,7 +167,7 @@ export const bakes = {
   },
   retardOffer: {
     title: 'Still want it by {{time}}?',
-    message: 'A cold retard of {{duration}} makes up the time.',
+    message: 'A cold retard of {{duration}} gets it there.',
     partialMessage: 'The shortest good cold retard, {{duration}}, has it ready {{time}}.',
     accept: 'Shorten retard',
     decline: 'Later is fine',
@@ -181,7 +182,7 @@ export const bakes = {
   },
   finished: {
     title: 'Fresh bread!',
-    message: 'Out of the oven {{time}}. Let it cool before you cut it.',
+    message: 'Out of the oven · {{time}}',
     bulk: 'Bulk',
   },
   cancelled: {

@@ -95,8 +95,8 @@ export const bakes: Translation<'bakes'> = {
   status: {
     planned: '已计划',
     now: '现在',
-    late: '已晚',
-    overdue: '已超时',
+    late: '延误',
+    overdue: '超时',
     lateBy: '晚了 {{duration}}',
     overdueBy: '超时 {{duration}}',
     next: '接下来',
@@ -110,6 +110,7 @@ export const bakes: Translation<'bakes'> = {
     done: '已完成',
     current: '当前步骤',
     skipped: '已跳过',
+    earlierSteps: '显示前面 {{count}} 个步骤',
     hint: '点按步骤可查看做法、立即开始或跳过。',
   },
   section: { label: '烘焙详情', steps: '步骤', ingredients: '材料', method: '做法' },
@@ -180,7 +181,7 @@ export const bakes: Translation<'bakes'> = {
     ready: '出炉',
     confirm: '重新计时',
   },
-  finished: { title: '面包出炉啦！', message: '{{time}} 出炉。放凉再切。', bulk: '主发酵' },
+  finished: { title: '面包出炉啦！', message: '{{time}} 出炉', bulk: '主发酵' },
   cancelled: { title: '这次烘焙已取消', message: '提醒已关闭，步骤仍留在这里供参考。' },
   missing: { title: '找不到这次烘焙', message: '链接可能已过期，或来自另一部手机。' },
 };

@@ -95,8 +95,8 @@ export const bakes: Translation<'bakes'> = {
   status: {
     planned: '已排定',
     now: '現在',
-    late: '已晚',
-    overdue: '已逾時',
+    late: '延誤',
+    overdue: '逾時',
     lateBy: '晚了 {{duration}}',
     overdueBy: '逾時 {{duration}}',
     next: '接下來',
@@ -110,6 +110,7 @@ export const bakes: Translation<'bakes'> = {
     done: '已完成',
     current: '目前步驟',
     skipped: '已略過',
+    earlierSteps: '顯示前面 {{count}} 個步驟',
     hint: '點一下步驟可查看作法、立即開始或略過。',
   },
   section: { label: '烘焙內容', steps: '步驟', ingredients: '材料', method: '作法' },
@@ -180,7 +181,7 @@ export const bakes: Translation<'bakes'> = {
     ready: '出爐',
     confirm: '重新計時',
   },
-  finished: { title: '麵包出爐囉！', message: '{{time}} 出爐。放涼再切。', bulk: '基礎發酵' },
+  finished: { title: '麵包出爐囉！', message: '{{time}} 出爐', bulk: '基礎發酵' },
   cancelled: { title: '這次烘焙已取消', message: '提醒已關閉，步驟仍留在這裡供你參考。' },
   missing: { title: '找不到這次烘焙', message: '連結可能已失效，或來自另一支手機。' },
 };

@@ -117,12 +117,14 @@ export function FoldTiles({ bake, isBulkCurrent, hasWarning, onPress }: FoldTile
 
 const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
   tile: {
+    flexGrow: 1,
     minWidth: touchTarget + 2,
+    maxWidth: touchTarget + 18,
     minHeight: touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs / 2,
-    borderRadius: radius.field,
+    borderRadius: radius.field - 2,
     borderWidth: borderWidth.divider,
     borderColor: 'transparent',
   },

@@ -1,4 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
@@ -6,9 +7,15 @@ import type { Bake, StarterFeeding, Step } from '@/domain/bakes/bake';
 import { createStartEvent } from '@/domain/bakes/bakeEvents';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 import { requiresUserAction } from '@/domain/bakes/stepKinds';
-import { getEffectiveMinutes, getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
+import {
+  findFirstOpenPhase,
+  getEffectiveMinutes,
+  getEffectiveStartAt,
+  isPhase,
+} from '@/domain/bakes/steps';
 import { useLocalization, type Localization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
@@ -17,6 +24,8 @@ import { getEventTitle, getStepTitle } from '../stepTitles';
 import { FoldTiles } from './FoldTiles';
 import type { MarkerState } from './TimelineMarker';
 import { TimelineRow, type TimelineRowProps } from './TimelineRow';
+
+const MAX_PAST_ENTRY_COUNT = 3;
 
 interface StepTimelineProps {
   /** Advanced to `now`, or not yet started for a preview. */
@@ -125,13 +134,32 @@ function listDayHeadings(
   });
 }
 
+/** Late in a bake, the steps that are over would push the current one off the screen. */
+function countCollapsibleEntries(bake: Bake, entries: TimelineEntry[]): number {
+  const currentPhase = bake.status === 'active' ? findFirstOpenPhase(bake.steps) : null;
+  const pastCount = entries.findIndex(({ id }) => id === currentPhase?.id);
+  return pastCount > MAX_PAST_ENTRY_COUNT ? pastCount - 1 : 0;
+}
+
 /** A bake's steps under day headings, from the starter feeding to the finish. */
 export function StepTimeline(props: StepTimelineProps): ReactNode {
   const localization = useLocalization();
-  const entries = listEntries(localization, props);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allEntries = listEntries(localization, props);
+  const hiddenCount = isExpanded ? 0 : countCollapsibleEntries(props.bake, allEntries);
+  const entries = allEntries.slice(hiddenCount);
   const dayHeadings = listDayHeadings(localization, entries, props.now);
   return (
     <Card style={styles.card}>
+      {hiddenCount > 0 && (
+        <Button
+          isCompact
+          variant="plain"
+          icon={ChevronsUpDown}
+          label={localization.t('bakes.timeline.earlierSteps', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {/* Markers animate when a step changes state, and not when the timeline appears. */}
       <LayoutAnimationConfig skipEntering>
         {entries.map(({ id, ...row }, index) => (

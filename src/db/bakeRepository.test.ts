@@ -1,0 +1,42 @@
+import { buildBake, buildFinishedBake, getSaturdayAt } from '@test/fixtures/bakes';
+import { createTestDatabase } from '@test/testDatabase';
+
+import { findBake, findLatestBake, listRunningBakes, saveBake } from './bakeRepository';
+
+it('reads back a saved bake', () => {
+  const database = createTestDatabase();
+  const bake = buildBake();
+  saveBake(database, bake);
+  expect(findBake(database, bake.id)).toEqual(bake);
+});
+
+it('returns null for an unknown id', () => {
+  expect(findBake(createTestDatabase(), 'unknown')).toBeNull();
+});
+
+it('lists planned and active bakes only', () => {
+  const database = createTestDatabase();
+  saveBake(
+    database,
+    buildBake({ id: 'planned', startAt: getSaturdayAt('18:00') }, getSaturdayAt('09:00')),
+  );
+  saveBake(database, buildBake({ id: 'active' }));
+  saveBake(database, buildFinishedBake({ id: 'done' }));
+  saveBake(database, { ...buildBake({ id: 'cancelled' }), status: 'cancelled' });
+  expect(listRunningBakes(database).map(({ id }) => id)).toEqual(['active', 'planned']);
+});
+
+it('finds the bake with the latest start', () => {
+  const database = createTestDatabase();
+  saveBake(database, buildBake({ id: 'evening', startAt: getSaturdayAt('18:00') }));
+  saveBake(database, buildBake({ id: 'morning', startAt: getSaturdayAt('08:00') }));
+  expect(findLatestBake(database)?.id).toBe('evening');
+});
+
+it('rejects an invalid bake and keeps the stored one', () => {
+  const database = createTestDatabase();
+  const bake = buildBake();
+  saveBake(database, bake);
+  expect(() => saveBake(database, { ...bake, roomTempC: 99 })).toThrow('roomTempC');
+  expect(findBake(database, bake.id)).toEqual(bake);
+});
