@@ -20,7 +20,7 @@ const services: DevServices = {
 };
 
 const commands = [
-  { label: 'Add sample data', run: () => addSampleData(services) },
+  { label: 'Add sample data', run: () => void addSampleData(services) },
   ...createBillingSection(services).commands,
   ...createDoughCheckSection(services).commands,
 ];

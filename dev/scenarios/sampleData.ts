@@ -5,9 +5,9 @@ import { addSampleBakes } from './sampleBakes';
 import { addSampleRecipes } from './sampleRecipes';
 import { addSampleStarters } from './sampleStarters';
 
-export function addSampleData(services: Services): void {
+export async function addSampleData(services: Services): Promise<void> {
   addSampleStarters(services);
   addSampleRecipes(services);
-  addSampleBakeLogs(services);
+  await addSampleBakeLogs(services);
   addSampleBakes(services);
 }

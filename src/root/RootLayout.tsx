@@ -11,6 +11,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DatabaseErrorScreen } from '@/features/failure/DatabaseErrorScreen';
+import { usePhotoPickRecovery } from '@/features/photos/pickRecovery';
+import { useReminderNavigation } from '@/features/reminders/useReminderNavigation';
 import { useServices } from '@/services/ServicesProvider';
 import { useSetting } from '@/state/settingsStore';
 import { useTheme } from '@/theme/theme';
@@ -37,6 +39,8 @@ const SHEET_OPTIONS = {
 function RootStack(): ReactNode {
   const { colors } = useTheme();
   useToastEffects();
+  useReminderNavigation();
+  usePhotoPickRecovery();
   const pageOptions = { headerShown: false, contentStyle: { backgroundColor: colors.background } };
   return (
     <Stack

@@ -11,7 +11,7 @@ import { runAction } from '../overlay/toast';
  * Asks before the screen closes while `isDirty`. Returns a function that disables the question;
  * call it after a successful save, before navigating.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): () => void {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const isDisabled = useRef(false);
@@ -28,7 +28,11 @@ export function useDiscardGuard(isDirty: boolean): () => void {
 
   usePreventRemove(isDirty, ({ data }) =>
     runAction(async () => {
-      if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+      if (!isDisabled.current) {
+        if (!(await confirmDiscard())) return;
+        onDiscard?.();
+      }
+      navigation.dispatch(data.action);
     }),
   );
 

@@ -12,6 +12,7 @@ import { SheetPanel } from './SheetPanel';
 function Dialog({
   title,
   content,
+  isList,
   dismiss,
   isOnTop,
 }: OpenDialog & { isOnTop: boolean }): ReactNode {
@@ -28,14 +29,18 @@ function Dialog({
 
   return (
     <KeyboardAvoidingView behavior="padding" aria-hidden={!isOnTop} style={StyleSheet.absoluteFill}>
-      <SheetPanel title={title} onRequestClose={dismiss}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {content}
-        </ScrollView>
+      <SheetPanel title={title} onRequestClose={dismiss} isFullHeight={isList}>
+        {isList ? (
+          content
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {content}
+          </ScrollView>
+        )}
       </SheetPanel>
     </KeyboardAvoidingView>
   );

@@ -5,6 +5,8 @@ import { create } from 'zustand';
 export interface OpenDialog {
   title: string;
   content: ReactNode;
+  /** The dialog has full height and its content scrolls itself. */
+  isList: boolean;
   dismiss: () => void;
 }
 
@@ -18,6 +20,7 @@ export const useDialogStore = create<{ dialogs: OpenDialog[] }>(() => ({ dialogs
 export function showDialog<Result>(
   title: string,
   renderContent: (close: (result: Result | null) => void) => ReactNode,
+  { isList = false } = {},
 ): Promise<Result | null> {
   return new Promise((resolve) => {
     function close(result: Result | null): void {
@@ -26,7 +29,7 @@ export function showDialog<Result>(
       }));
       resolve(result);
     }
-    const dialog = { title, content: renderContent(close), dismiss: () => close(null) };
+    const dialog = { title, isList, content: renderContent(close), dismiss: () => close(null) };
     Keyboard.dismiss();
     useDialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
   });
