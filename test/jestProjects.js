@@ -8,8 +8,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
-  'd3-',
-  'internmap',
 ];
 
 const sharedOptions = {

@@ -18,6 +18,13 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:g|oz|d|h|min|s|[ap]m)\b|[°克盎天小分秒])/gi;
+
+/** Keeps a number on the same line as its unit. */
+function joinUnits(children: ReactNode): ReactNode {
+  return typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '\u00a0') : children;
+}
+
 export function useTextStyle(variant: TextVariant, color?: ColorName, isBold = false): TextStyle {
   const isChinese = useLocalization().language !== 'en';
   return { ...getTextStyle(variant, { isBold, isChinese }), color: useForegroundColor(color) };
@@ -29,6 +36,7 @@ export function Text({
   isBold,
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const textStyle = useTextStyle(variant, color, isBold);
@@ -37,6 +45,8 @@ export function Text({
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}
       style={[textStyle, { flexShrink: 1, textAlign: align }, style]}
       {...props}
-    />
+    >
+      {joinUnits(children)}
+    </NativeText>
   );
 }
