@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { findBakeLogByBakeId } from '@/db/bakeLogRepository';
+import { bakeLogs } from '@/db/tables/bakeLogs';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { Bake } from '@/domain/bakes/bake';
 import { getBakeFocus } from '@/domain/bakes/bakeFocus';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
@@ -25,13 +28,25 @@ import { useNowForBakes, useStoredBake } from './useBakes';
 
 function OutcomeButton({ bake }: { bake: Bake }): ReactNode {
   const { t } = useLocalization();
-  return bake.status === 'done' ? (
-    <Button
-      variant="primary"
-      label={t('bakes.action.log')}
-      onPress={() => openBakeLogForm(bake.id)}
-    />
-  ) : (
+  const bakeLog = useDatabaseQuery([bakeLogs], findBakeLogByBakeId, bake.id);
+  if (bakeLog) {
+    return (
+      <Button
+        label={t('bakes.action.openLog')}
+        onPress={() => router.navigate(`/journal/${bakeLog.id}`)}
+      />
+    );
+  }
+  if (bake.status === 'done') {
+    return (
+      <Button
+        variant="primary"
+        label={t('bakes.action.log')}
+        onPress={() => openBakeLogForm(bake.id)}
+      />
+    );
+  }
+  return (
     <Button
       variant="primary"
       label={t('bakes.action.plan')}

@@ -1,7 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import type { Bake, StarterFeeding, Step } from '@/domain/bakes/bake';
 import { createStartEvent } from '@/domain/bakes/bakeEvents';
@@ -160,19 +159,16 @@ export function StepTimeline(props: StepTimelineProps): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {/* Markers animate when a step changes state, and not when the timeline appears. */}
-      <LayoutAnimationConfig skipEntering>
-        {entries.map(({ id, ...row }, index) => (
-          <Fragment key={id}>
-            {dayHeadings[index] ? (
-              <Text role="heading" variant="label" color="textMuted" style={styles.dayHeading}>
-                {dayHeadings[index]}
-              </Text>
-            ) : null}
-            <TimelineRow {...row} isFirst={index === 0} isLast={index === entries.length - 1} />
-          </Fragment>
-        ))}
-      </LayoutAnimationConfig>
+      {entries.map(({ id, ...row }, index) => (
+        <Fragment key={id}>
+          {dayHeadings[index] ? (
+            <Text role="heading" variant="label" color="textMuted" style={styles.dayHeading}>
+              {dayHeadings[index]}
+            </Text>
+          ) : null}
+          <TimelineRow {...row} isFirst={index === 0} isLast={index === entries.length - 1} />
+        </Fragment>
+      ))}
     </Card>
   );
 }
