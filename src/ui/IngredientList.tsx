@@ -6,6 +6,7 @@ import {
   calculateTotalHydrationPct,
 } from '@/domain/recipes/ingredients';
 import type { RecipeContent } from '@/domain/recipes/recipe';
+import { listIngredientRows, type IngredientRow } from '@/i18n/ingredientRows';
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
 
@@ -14,14 +15,7 @@ import { ListCard } from './ListRow';
 import { StatTile } from './StatTile';
 import { Text } from './Text';
 
-interface IngredientRowProps {
-  name: string;
-  note?: string;
-  pct: number;
-  grams: number;
-}
-
-function IngredientRow({ name, note, pct, grams }: IngredientRowProps): ReactNode {
+function IngredientListRow({ name, note, pct, grams }: IngredientRow): ReactNode {
   const { formatQuantity } = useLocalization();
   return (
     <Row accessible gap="md" style={styles.row}>
@@ -45,25 +39,11 @@ interface IngredientListProps {
 export function IngredientList({ recipe, starterHydrationPct }: IngredientListProps): ReactNode {
   const { t, formatQuantity } = useLocalization();
   const weights = calculateIngredientWeights(recipe);
-  const rows: IngredientRowProps[] = [
-    ...weights.flours.map(({ type, pct, grams }) => ({
-      name: t(`common.flour.${type}`),
-      pct,
-      grams,
-    })),
-    { name: t('common.formula.water'), pct: recipe.hydrationPct, grams: weights.waterG },
-    { name: t('common.formula.starter'), pct: recipe.starterPct, grams: weights.starterG },
-    { name: t('common.formula.salt'), pct: recipe.saltPct, grams: weights.saltG },
-    ...weights.extras.map(({ placement, ...extra }) => ({
-      ...extra,
-      note: placement === 'topping' ? t('common.formula.topping') : undefined,
-    })),
-  ];
   return (
     <Column>
       <ListCard>
-        {rows.map((row, index) => (
-          <IngredientRow key={index} {...row} />
+        {listIngredientRows(t, recipe).map((row, index) => (
+          <IngredientListRow key={index} {...row} />
         ))}
       </ListCard>
       <Row align="stretch">
