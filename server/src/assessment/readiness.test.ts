@@ -25,6 +25,7 @@ describe('assessReadiness', () => {
     [{ pokeResponse: 'none' }, 'over'],
     [{ stage: 'proof', isRefrigerated: true, progressRatio: 0.1 }, 'under'],
     [{ stage: 'proof', isRefrigerated: true, progressRatio: 2 }, 'perfect'],
+    [{ isRefrigerated: true, progressRatio: 1, pokeResponse: 'fast' }, 'under'],
   ])('rates %j as %s', (fields, expectedVerdict) => {
     expect(assessFields(fields).verdict).toBe(expectedVerdict);
   });

@@ -48,8 +48,9 @@ function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
     );
   }
   if (pokeResponse !== undefined && phase !== 'bulk') {
-    // Cold dough is stiff and recovers slowly whatever its state.
-    estimates.push(createEstimate(POKE_READINESS[pokeResponse], isCold ? 0.35 : 0.18));
+    // Cold dough is stiff, so a lasting dent says less. A fast recovery is still informative.
+    const isAmbiguous = isCold && pokeResponse !== 'fast';
+    estimates.push(createEstimate(POKE_READINESS[pokeResponse], isAmbiguous ? 0.35 : 0.18));
   }
   return estimates;
 }
