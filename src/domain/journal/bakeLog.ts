@@ -41,3 +41,7 @@ export const bakeLogSchema = z.object({
 
 export type Photo = z.infer<typeof photoSchema>;
 export type BakeLog = z.infer<typeof bakeLogSchema>;
+
+export function listPhotoFileNames({ photos }: Pick<BakeLog, 'photos'>): string[] {
+  return photos.map(({ fileName }) => fileName);
+}

@@ -67,7 +67,6 @@ export const journal = {
     },
   },
   photos: {
-    title: 'Photos',
     count: 'Photos · {{count}} of {{limit}}',
     take: 'Take photo',
     choose: 'From library',
@@ -79,7 +78,6 @@ export const journal = {
     position: 'Photo {{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    cover: 'Cover',
     makeCover: 'Use as cover',
     remove: 'Remove photo',
     missing: 'Photo missing',
@@ -100,7 +98,6 @@ export const journal = {
     namePlaceholder: 'Saturday’s country loaf',
     bakedOn: 'Baked on',
     notesPlaceholder: 'How did it taste? What will you change next time?',
-    conditions: 'For comparing bakes',
     bulkHours: 'Bulk hours',
     bulkMinutes: 'Bulk minutes',
     save: 'Save to journal',
@@ -111,7 +108,6 @@ export const journal = {
   detail: {
     bakeAgain: 'Bake again',
     addPhotos: 'Add photos',
-    rateTitle: 'Cut it yet?',
     rated: 'Rating saved',
     noNotes: 'No notes yet. Tap Edit to add how it tasted.',
     comparePrevious: 'Compare with last time',
@@ -124,7 +120,6 @@ export const journal = {
   },
   compare: {
     title: 'Compare',
-    start: 'Choose two bakes to compare',
     selectTwo: 'Choose two bakes',
     selectOne: 'Choose one more',
     selected: 'Ready to compare',

@@ -65,7 +65,6 @@ export const journal: Translation<'journal'> = {
     },
   },
   photos: {
-    title: '照片',
     count: '照片 · {{count}} / {{limit}}',
     take: '拍照',
     choose: '从相册选择',
@@ -77,7 +76,6 @@ export const journal: Translation<'journal'> = {
     position: '第 {{number}} 张，共 {{total}} 张',
     previous: '上一张',
     next: '下一张',
-    cover: '封面',
     makeCover: '设为封面',
     remove: '移除照片',
     missing: '照片已丢失',
@@ -98,7 +96,6 @@ export const journal: Translation<'journal'> = {
     namePlaceholder: '周六的乡村面包',
     bakedOn: '烘焙日期',
     notesPlaceholder: '味道怎么样？下次想改什么？',
-    conditions: '用于对比',
     bulkHours: '主发酵（小时）',
     bulkMinutes: '主发酵（分钟）',
     save: '保存到日志',
@@ -109,7 +106,6 @@ export const journal: Translation<'journal'> = {
   detail: {
     bakeAgain: '再烤一次',
     addPhotos: '添加照片',
-    rateTitle: '切开了吗？',
     rated: '评分已保存',
     noNotes: '还没有笔记。点“编辑”写下它的味道。',
     comparePrevious: '与上一次对比',
@@ -122,7 +118,6 @@ export const journal: Translation<'journal'> = {
   },
   compare: {
     title: '对比',
-    start: '选择两次烘焙进行对比',
     selectTwo: '请选择两次烘焙',
     selectOne: '再选一次烘焙',
     selected: '可以对比了',

@@ -65,7 +65,6 @@ export const journal: Translation<'journal'> = {
     },
   },
   photos: {
-    title: '照片',
     count: '照片 · {{count}} / {{limit}}',
     take: '拍照',
     choose: '從相簿選擇',
@@ -77,7 +76,6 @@ export const journal: Translation<'journal'> = {
     position: '第 {{number}} 張，共 {{total}} 張',
     previous: '上一張',
     next: '下一張',
-    cover: '封面',
     makeCover: '設為封面',
     remove: '移除照片',
     missing: '照片已遺失',
@@ -98,7 +96,6 @@ export const journal: Translation<'journal'> = {
     namePlaceholder: '週六的鄉村麵包',
     bakedOn: '烘焙日期',
     notesPlaceholder: '味道如何？下次想調整什麼？',
-    conditions: '用於比較',
     bulkHours: '基礎發酵（小時）',
     bulkMinutes: '基礎發酵（分鐘）',
     save: '儲存到日誌',
@@ -109,7 +106,6 @@ export const journal: Translation<'journal'> = {
   detail: {
     bakeAgain: '再烤一次',
     addPhotos: '加入照片',
-    rateTitle: '切開了嗎？',
     rated: '評分已儲存',
     noNotes: '還沒有筆記。點「編輯」寫下它的味道。',
     comparePrevious: '與上一次比較',
@@ -122,7 +118,6 @@ export const journal: Translation<'journal'> = {
   },
   compare: {
     title: '比較',
-    start: '選擇兩次烘焙來比較',
     selectTwo: '請選擇兩次烘焙',
     selectOne: '再選一次烘焙',
     selected: '可以比較了',

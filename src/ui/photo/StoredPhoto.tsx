@@ -38,7 +38,7 @@ export function StoredPhoto({
   if (uri === null || uri === failedUri) {
     return (
       <View style={[styles.frame, style]}>
-        <Icon icon={ImageOff} size={24} color="textMuted" />
+        <Icon icon={ImageOff} size={20} color="textMuted" />
         <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1}>
           {t('journal.photos.missing')}
         </Text>

@@ -1,0 +1,35 @@
+import { listBakeLogDrafts } from '@/db/bakeLogDraftRepository';
+import { isPhotoInBakeLog } from '@/db/bakeLogRepository';
+import { listDeletionCandidates, removeDeletionCandidates } from '@/db/photoDeletionRepository';
+import { listPhotoFileNames } from '@/domain/journal/bakeLog';
+import type { Services } from '@/services/services';
+
+/**
+ * Deletes the files of deletion candidates that no entry or draft uses.
+ *
+ * A photo becomes a candidate before its file is written, and in the transaction that takes it
+ * out of an entry, so a kill at any point leaves no untracked file. The directory is never
+ * scanned, which keeps the photos of dough checks and of a running import safe.
+ *
+ * Omit `fileNames` only at launch, when no Undo or pick is pending. A failure is logged, and the
+ * next launch retries.
+ */
+export function deleteUnusedPhotos(
+  { database, photoStorage }: Services,
+  fileNames?: readonly string[],
+): void {
+  try {
+    const draftFileNames = listBakeLogDrafts(database).flatMap(({ values }) =>
+      listPhotoFileNames(values),
+    );
+    const candidates = listDeletionCandidates(database)
+      .filter((fileName) => fileNames?.includes(fileName) ?? true)
+      .filter((fileName) => !draftFileNames.includes(fileName));
+    for (const fileName of candidates) {
+      if (!isPhotoInBakeLog(database, fileName)) photoStorage.deletePhoto(fileName);
+    }
+    removeDeletionCandidates(database, candidates);
+  } catch (error) {
+    console.warn('Deleting unused photos failed', error);
+  }
+}
