@@ -1,3 +1,4 @@
+import { buildBakeLog } from '@test/fixtures/bakeLogs';
 import {
   buildBake,
   buildFinishedBake,
@@ -7,8 +8,9 @@ import {
 } from '@test/fixtures/bakes';
 import { fillField, press } from '@test/renderApp';
 import { renderWithBakes } from '@test/renderWithBakes';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { saveBakeLog } from '@/db/bakeLogRepository';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 
 const BAKE_URL = '/bakes/bake-1';
@@ -232,6 +234,15 @@ it('offers to log a finished bake', async () => {
   await renderWithBakes([buildFinishedBake()], getSundayAt('10:00'), BAKE_URL);
 
   expect(screen.getByRole('button', { name: 'Log this bake' })).toBeOnTheScreen();
+});
+
+it('links a logged bake to its journal entry', async () => {
+  const { services } = await renderWithBakes([buildFinishedBake()], getSundayAt('10:00'), BAKE_URL);
+  act(() => saveBakeLog(services.database, buildBakeLog({ id: 'log-1', bakeId: 'bake-1' })));
+
+  await press('See journal entry');
+
+  expect(screen).toHavePathname('/journal/log-1');
 });
 
 it('says so when the bake does not exist', async () => {

@@ -93,6 +93,15 @@ describe('the starter feeding', () => {
     expect(listFeedings(services.database)).toEqual([]);
   });
 
+  it('is not logged for an archived starter', () => {
+    const { services, bake } = arrangePlannedBake();
+    insertStarter(services.database, { archived: true });
+
+    confirmBakeEvent(services, bake.id, getFeedingEventId(bake.id));
+
+    expect(listFeedings(services.database)).toEqual([]);
+  });
+
   it('is marked done although its starter was deleted', () => {
     const { services, bake, starter } = arrangePlannedBake();
     deleteStarter(services.database, starter.id);
