@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { applyMigrations } from '@/db/migrate';
+import { deleteUnusedPhotos } from '@/features/journal/photoCleanup';
 import type { Services } from '@/services/services';
 import { startEntitlementSync } from '@/state/entitlementStore';
 import { loadSettings, startSettingsSync } from '@/state/settingsStore';
@@ -29,6 +30,7 @@ export function startApp(services: Services): void {
     unsubscribers.push(startSettingsSync(services));
     unsubscribers.push(startEntitlementSync(services));
     unsubscribers.push(startReconciliation(services));
+    deleteUnusedPhotos(services);
     useStartupStore.setState({ error: null });
   } catch (error) {
     console.error('Starting the app failed', error);

@@ -1,11 +1,12 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/tokens';
 
+import { useHardwareBack } from '../useHardwareBack';
 import { dismissAllDialogs, useDialogStore, type OpenDialog } from './dialog';
 import { SheetPanel } from './SheetPanel';
 
@@ -17,15 +18,7 @@ function Dialog({
   isOnTop,
 }: OpenDialog & { isOnTop: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismiss]);
+  useHardwareBack(dismiss);
 
   return (
     <KeyboardAvoidingView behavior="padding" aria-hidden={!isOnTop} style={StyleSheet.absoluteFill}>
