@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calculateIngredientWeights } from '../recipes/ingredients';
+import { calculateIngredientWeights, scaleRecipe } from '../recipes/ingredients';
 import { recipeContentSchema, type RecipeContent } from '../recipes/recipe';
 import { createRangeSchema } from '../schemas';
 
@@ -23,4 +23,11 @@ export function getLoafBatch(recipe: RecipeContent): LoafBatch {
 export function calculateBatchFlourG(recipe: RecipeContent, batch: LoafBatch): number {
   const flourShare = recipe.flourG / calculateIngredientWeights(recipe).doughG;
   return Math.round(batch.yieldCount * batch.loafWeightG * flourShare);
+}
+
+export function scaleRecipeToBatch(recipe: RecipeContent, batch: LoafBatch): RecipeContent {
+  return {
+    ...scaleRecipe(recipe, calculateBatchFlourG(recipe, batch)),
+    yieldCount: batch.yieldCount,
+  };
 }

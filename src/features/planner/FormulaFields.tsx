@@ -1,0 +1,111 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { memo, useState, type ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { ROOM_TEMP_RANGE_C } from '@/domain/bakes/bake';
+import type { PlanValues } from '@/domain/planner/planValues';
+import { DOUGH_TEMP_RANGE_C } from '@/domain/planner/waterTemperature';
+import { RECIPE_RANGES } from '@/domain/recipes/recipe';
+import { useLocalization } from '@/i18n/localization';
+import { NumberField } from '@/ui/form/NumberField';
+import { StepperField, StepperGrid } from '@/ui/form/StepperField';
+import { Icon } from '@/ui/Icon';
+import { ListCard, ListRow } from '@/ui/ListRow';
+
+const FIELDS = {
+  roomTempC: { label: 'room', quantity: 'temperature', step: 1 },
+  flourG: { label: 'flour', quantity: 'weight', step: 50 },
+  hydrationPct: { label: 'hydration', quantity: 'percent', step: 1 },
+  starterPct: { label: 'starter', quantity: 'percent', step: 1 },
+  saltPct: { label: 'salt', quantity: 'percent', step: 0.1 },
+  retardHours: { label: 'retard', quantity: 'hours', step: 1 },
+  autolyseMinutes: { label: 'autolyse', quantity: 'minutes', step: 15 },
+  foldSets: { label: 'folds', quantity: 'count', step: 1 },
+  proofMinutes: { label: 'proof', quantity: 'minutes', step: 15 },
+  bakeMinutes: { label: 'bakeTime', quantity: 'minutes', step: 5 },
+  ovenTempC: { label: 'oven', quantity: 'temperature', step: 5 },
+} as const;
+
+const FIELD_RANGES = { ...RECIPE_RANGES, roomTempC: ROOM_TEMP_RANGE_C };
+
+interface FormulaFieldProps {
+  control: Control<PlanValues>;
+  name: keyof typeof FIELDS;
+}
+
+// Each field subscribes to its own value, so a change to the plan need not render it again.
+const FormulaField = memo(function FormulaField({ control, name }: FormulaFieldProps): ReactNode {
+  const { t } = useLocalization();
+  const { label, ...field } = FIELDS[name];
+  return (
+    <StepperField
+      control={control}
+      name={name}
+      label={t(`common.formula.${label}`)}
+      range={FIELD_RANGES[name]}
+      {...field}
+    />
+  );
+});
+
+interface FieldGroupProps {
+  control: Control<PlanValues>;
+  values: PlanValues;
+}
+
+function isProofMainField({ retardHours, baseRecipe }: PlanValues): boolean {
+  return retardHours === 0 || baseRecipe.proofMinutes > 0;
+}
+
+export function MainFields({ control, values }: FieldGroupProps): ReactNode {
+  return (
+    <StepperGrid>
+      <FormulaField control={control} name="roomTempC" />
+      <FormulaField control={control} name="flourG" />
+      <FormulaField control={control} name="hydrationPct" />
+      <FormulaField control={control} name="starterPct" />
+      <FormulaField control={control} name="saltPct" />
+      <FormulaField control={control} name="retardHours" />
+      {isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
+    </StepperGrid>
+  );
+}
+
+/** Opens once and stays open, so that an invalid value is never hidden. */
+export function AdvancedFields({ control, values }: FieldGroupProps): ReactNode {
+  const { t } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={SlidersHorizontal}
+          title={t('planner.more.title')}
+          subtitle={t('planner.more.hint')}
+          accessory={<Icon icon={ChevronDown} color="textMuted" />}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
+    );
+  }
+  return (
+    <>
+      <StepperGrid>
+        <FormulaField control={control} name="autolyseMinutes" />
+        <FormulaField control={control} name="foldSets" />
+        <FormulaField control={control} name="bakeMinutes" />
+        <FormulaField control={control} name="ovenTempC" />
+        {!isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
+      </StepperGrid>
+      <NumberField
+        control={control}
+        name="doughTempC"
+        label={t('planner.ingredients.doughTemperature')}
+        placeholder={t('planner.ingredients.roomTemperature')}
+        quantity="temperature"
+        range={DOUGH_TEMP_RANGE_C}
+      />
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { resolvePlan, type Plan } from '@/domain/planner/resolvePlan';
+import { calculateBulkMinutes } from '@/domain/schedule/bulkDuration';
+import { StepTimeline } from '@/features/bakes/timeline/StepTimeline';
+import { useLocalization } from '@/i18n/localization';
+import { useServices } from '@/services/ServicesProvider';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { Column } from '@/ui/layout';
+import { runAction, showToast } from '@/ui/overlay/toast';
+import { ScrollBody } from '@/ui/screen/ScrollBody';
+import { SheetScreen } from '@/ui/screen/SheetScreen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+import { BulkCalibrationCard } from './BulkCalibrationCard';
+import { AdvancedFields, MainFields } from './FormulaFields';
+import { IngredientSection } from './IngredientSection';
+import { OverviewCard } from './OverviewCard';
+import { PlanAlternatives } from './PlanAlternatives';
+import { loadPlanDefaults } from './planDefaults';
+import { DoughNotes, TimingNotes } from './PlanNotes';
+import type { PlanParams } from './planParams';
+import { PreviousBakeCard } from './PreviousBakeCard';
+import { RecipeCard } from './RecipeCard';
+import { StarterSection } from './StarterSection';
+import { startBake } from './startBake';
+import { TimeSection } from './TimeSection';
+import { usePlanContext } from './usePlanContext';
+import { usePlanForm } from './usePlanForm';
+
+function StepPreview({ plan }: { plan: Plan }): ReactNode {
+  const { t } = useLocalization();
+
+  function findWarning(taskAt: number): string | null {
+    const conflict = plan.conflicts.find(({ task }) => task.startAt === taskAt);
+    return conflict ? t(`planner.overview.stepWarning.${conflict.period.kind}`) : null;
+  }
+
+  return (
+    <Section title={t('planner.steps')}>
+      <StepTimeline bake={plan.preview} now={plan.request.now} findWarning={findWarning} />
+    </Section>
+  );
+}
+
+function PlanFooter({ plan, onStart }: { plan: Plan; onStart: () => void }): ReactNode {
+  const { t, formatDuration } = useLocalization();
+  const bulkMinutes = calculateBulkMinutes(plan.request.input);
+  return (
+    <>
+      <Column accessible gap="none" style={{ minWidth: '38%', maxWidth: '60%' }}>
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+          {t('planner.bulk')}
+        </Text>
+        <Text variant="number" maxFontSizeMultiplier={1.3}>
+          {formatDuration(bulkMinutes, { keepZeroMinutes: true })}
+        </Text>
+      </Column>
+      <Button variant="primary" label={t('planner.start')} onPress={onStart} fills />
+    </>
+  );
+}
+
+export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
+  const { t } = useLocalization();
+  const services = useServices();
+  const [defaults] = useState(() => loadPlanDefaults(services.database, params));
+  const { form, values, updateValues } = usePlanForm(defaults.values);
+  const context = usePlanContext();
+  const plan = useMemo(() => resolvePlan(values, context), [values, context]);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+
+  const submit = form.handleSubmit(
+    (submittedValues) => startBake(services, submittedValues, context, disableDiscardGuard),
+    () => showToast({ tone: 'error', message: t('planner.fixValues') }),
+  );
+
+  const sectionProps = { plan, values, updateValues };
+  return (
+    <SheetScreen
+      title={t('planner.title')}
+      footer={<PlanFooter plan={plan} onStart={() => runAction(submit)} />}
+    >
+      <ScrollBody>
+        {defaults.isRecipeMissing && values.recipeId === null && (
+          <Banner message={t('planner.recipe.missing')} />
+        )}
+        <RecipeCard recipe={plan.bakePlan.recipe} updateValues={updateValues} />
+        {defaults.bakeLog && values.recipeId === defaults.values.recipeId && (
+          <PreviousBakeCard bakeLog={defaults.bakeLog} />
+        )}
+        <TimeSection {...sectionProps} />
+        <OverviewCard plan={plan} />
+        <PlanAlternatives {...sectionProps} />
+        <MainFields control={form.control} values={values} />
+        <DoughNotes plan={plan} values={values} />
+        <TimingNotes plan={plan} />
+        <AdvancedFields control={form.control} values={values} />
+        <StarterSection {...sectionProps} starterOptions={context.starterOptions} />
+        <BulkCalibrationCard />
+        <StepPreview plan={plan} />
+        <IngredientSection {...sectionProps} />
+      </ScrollBody>
+    </SheetScreen>
+  );
+}
