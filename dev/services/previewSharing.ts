@@ -1,7 +1,21 @@
+import type { OutputFile } from '@/services/files';
 import type { Sharing } from '@/services/sharing';
 
 export type PreviewSharing = Sharing;
 
+function downloadFile({ name, uri }: OutputFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = name;
+  link.click();
+  return Promise.resolve();
+}
+
+/** Downloads whatever a phone would pass to its share sheet. */
 export function createPreviewSharing(): PreviewSharing {
-  return {};
+  return {
+    shareText: (text) =>
+      downloadFile({ name: 'shared-text.txt', uri: URL.createObjectURL(new Blob([text])) }),
+    shareFile: downloadFile,
+  };
 }

@@ -1,5 +1,8 @@
-import type { Sharing } from '@/services/sharing';
+import type { OutputFile } from '@/services/files';
 
-export function createFakeSharing(): Sharing {
-  return {};
+export function createFakeSharing() {
+  return {
+    shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
+    shareFile: jest.fn<Promise<void>, [OutputFile]>().mockResolvedValue(),
+  };
 }
