@@ -1,1 +1,1 @@
-export const pdf = {};
+export const pdf = { export: 'Export PDF' };

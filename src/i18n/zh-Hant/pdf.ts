@@ -1,3 +1,3 @@
 import type { Translation } from '../translation';
 
-export const pdf: Translation<'pdf'> = {};
+export const pdf: Translation<'pdf'> = { export: '匯出 PDF' };
