@@ -47,7 +47,8 @@ function loadCachedEntitlement(services: Services): void {
   applyEntitlement(services, cached && advanceEntitlement(cached, services.clock.getNow()));
 }
 
-async function refreshEntitlement(services: Services): Promise<void> {
+/** Asks the store. Offline or after a failure, the cached value stays in use. Never rejects. */
+export async function refreshEntitlement(services: Services): Promise<void> {
   const queryNumber = ++latestQueryNumber;
   try {
     // Offline, a store answers from its own cache, which must not renew `checkedAt`.

@@ -1,31 +1,31 @@
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import { useLocalization } from '@/i18n/localization';
-import { useServices } from '@/services/ServicesProvider';
-import { recordEntitlement } from '@/state/entitlementStore';
-import { Button } from '@/ui/Button';
-import { runAction } from '@/ui/overlay/toast';
+import { useIsPro } from '@/state/entitlementStore';
 import { navigateBack } from '@/ui/screen/navigateBack';
-import { SheetScreen } from '@/ui/screen/SheetScreen';
 
+import { OfferSheet } from './OfferSheet';
 import type { PaywallReason } from './paywallReason';
-import { settleProRequest } from './requestPro';
+import { hasOpenProRequest, settleProRequest } from './requestPro';
+import { SubscriberSheet } from './SubscriberSheet';
 
-export function PaywallScreen(_props: { reason: PaywallReason | null }): ReactNode {
-  const services = useServices();
-  const { t } = useLocalization();
+export function PaywallScreen({ reason }: { reason: PaywallReason | null }): ReactNode {
+  const isPro = useIsPro();
+  const isFocused = useIsFocused();
+  const [wasProAtOpen] = useState(isPro);
+  // An interrupted action continues as soon as Pro is on, with no confirmation to dismiss.
+  const shouldClose = isPro && hasOpenProRequest();
+
   useEffect(() => settleProRequest, []);
 
-  async function purchasePro(): Promise<void> {
-    const [firstPackage] = await services.billing.getPackages();
-    if (!firstPackage || (await services.billing.purchase(firstPackage.id)) !== 'purchased') return;
-    recordEntitlement(services, true);
-    navigateBack();
-  }
+  useEffect(() => {
+    // Without focus, going back would close the terms or the privacy sheet instead.
+    if (shouldClose && isFocused) navigateBack();
+  }, [shouldClose, isFocused]);
 
-  return (
-    <SheetScreen title={t('paywall.title')}>
-      <Button label={t('paywall.purchase')} onPress={() => runAction(purchasePro)} />
-    </SheetScreen>
+  return isPro && !shouldClose ? (
+    <SubscriberSheet isNewSubscriber={!wasProAtOpen} />
+  ) : (
+    <OfferSheet reason={reason} />
   );
 }

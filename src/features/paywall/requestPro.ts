@@ -14,8 +14,8 @@ let resolveOpenRequest: ((isPro: boolean) => void) | null = null;
  * is open resolves false, so that a double tap continues only once.
  */
 export function requestPro(reason: PaywallReason): Promise<boolean> {
-  if (resolveOpenRequest) return Promise.resolve(false);
   if (getIsPro()) return Promise.resolve(true);
+  if (resolveOpenRequest) return Promise.resolve(false);
   return new Promise((resolve) => {
     Keyboard.dismiss();
     router.push({ pathname: '/paywall', params: { reason } });
