@@ -137,3 +137,19 @@ export function formatHoursToPeak(
 ): string {
   return hours === null ? t('starters.chart.notLogged') : formatDuration(hours * 60);
 }
+
+/** Everything on a starter's card, for screen readers. */
+export function formatStarterLabel(
+  localization: Localization,
+  starter: Starter,
+  status: StarterStatus | null,
+  now: number,
+): string {
+  return [
+    starter.name,
+    localization.t(status?.isReady ? 'starters.badge.ready' : 'starters.badge.notReady'),
+    formatPhaseSummary(localization, status, now),
+    formatScoreSummary(localization, status?.health ?? null),
+    ...(status?.warnings ?? []).map((warning) => describeWarning(localization, warning).title),
+  ].join(', ');
+}

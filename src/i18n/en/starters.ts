@@ -12,8 +12,6 @@ export const starters = {
     invitationMessage: 'See when it’s ready, and feed it in one tap.',
     others: 'More starters',
     archived: 'Archived',
-    proTitle: 'Keep a second jar?',
-    proMessage: 'Pro tracks as many starters as you like.',
   },
   badge: { ready: 'Ready', notReady: 'Not ready', readOnly: 'Read-only' },
   phase: {
@@ -114,7 +112,6 @@ export const starters = {
     storage: 'Storage',
     room: 'Room',
     fridge: 'Fridge',
-    peakSection: 'Once it has peaked',
     riseRatio: 'Peak rise',
     hoursToPeak: 'Time to peak',
     peakedIn: 'Peaked in {{duration}}',

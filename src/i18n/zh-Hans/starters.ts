@@ -12,8 +12,6 @@ export const starters: Translation<'starters'> = {
     invitationMessage: '随时看它是否就绪，一键记录喂养。',
     others: '其他酵种',
     archived: '已归档',
-    proTitle: '想再养一罐？',
-    proMessage: 'Pro 可记录任意多个酵种。',
   },
   badge: { ready: '可用', notReady: '未就绪', readOnly: '只读' },
   phase: {
@@ -105,7 +103,6 @@ export const starters: Translation<'starters'> = {
     storage: '存放',
     room: '室温',
     fridge: '冷藏',
-    peakSection: '到达峰值后',
     riseRatio: '峰值涨幅',
     hoursToPeak: '到峰用时',
     peakedIn: '{{duration}}到峰',

@@ -12,8 +12,6 @@ export const starters: Translation<'starters'> = {
     invitationMessage: '隨時查看能不能用，一鍵記錄餵養。',
     others: '其他酵種',
     archived: '已封存',
-    proTitle: '想再養一罐？',
-    proMessage: 'Pro 不限酵種數量。',
   },
   badge: { ready: '可使用', notReady: '未就緒', readOnly: '唯讀' },
   phase: {
@@ -105,7 +103,6 @@ export const starters: Translation<'starters'> = {
     storage: '存放',
     room: '室溫',
     fridge: '冷藏',
-    peakSection: '到達高峰後',
     riseRatio: '膨脹倍數',
     hoursToPeak: '達峰時間',
     peakedIn: '{{duration}}達峰',

@@ -1,34 +1,92 @@
 import type { ReactNode } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
-
-import { INK } from '@/theme/colors';
+import { Path, Rect } from 'react-native-svg';
 
 import { Illustration, INK_LINE } from './Illustration';
-
-export type JarPhase = 'rising' | 'atPeak' | 'pastPeak' | 'feedingOverdue' | 'refrigerated';
+import { JarBubbles } from './JarBubbles';
+import { JarFace, type JarPhase } from './JarFace';
 
 const JAR_PATH =
   'M34 22h52v6c0 4 8 6 8 16v56a12 12 0 0 1-12 12H38a12 12 0 0 1-12-12V44c0-10 8-12 8-16z';
 
-const SURFACES: Record<JarPhase, string> = {
-  rising: 'M26 60q34-10 68 0',
-  atPeak: 'M26 49q34-14 68 0',
-  pastPeak: 'M26 56q34 8 68 0',
-  feedingOverdue: 'M26 62q34 4 68 0',
-  refrigerated: 'M26 61q34-2 68 0',
+/** Closes a path that ends on the right wall, along the bottom of the jar. */
+const JAR_BOTTOM_PATH = 'V100a12 12 0 0 1-12 12H38a12 12 0 0 1-12-12z';
+
+interface JarContents {
+  /** The surface's y at the walls, and how far its control point lies below that. */
+  surfaceY: number;
+  surfaceDip: number;
+  bubbleCount: number;
+  /** The face is on the starter when that is high enough, otherwise on the glass above it. */
+  eyeY: number;
+  /** Drawn on the glass, behind the starter. */
+  background?: ReactNode;
+}
+
+const CONTENTS: Record<JarPhase, JarContents> = {
+  unfed: { surfaceY: 100, surfaceDip: 0, bubbleCount: 0, eyeY: 62 },
+  rising: { surfaceY: 62, surfaceDip: -10, bubbleCount: 5, eyeY: 73 },
+  atPeak: { surfaceY: 46, surfaceDip: -18, bubbleCount: 10, eyeY: 70 },
+  pastPeak: {
+    surfaceY: 58,
+    surfaceDip: 12,
+    bubbleCount: 4,
+    eyeY: 74,
+    // The residue that a falling starter leaves on the glass.
+    background: <Path d="M26 45q9 5 17 1t17 1 17-1 17 0v24H26z" fill="#FBEED2" />,
+  },
+  feedingOverdue: {
+    surfaceY: 84,
+    surfaceDip: 2,
+    bubbleCount: 1,
+    eyeY: 54,
+    // The layer of liquid on an underfed starter.
+    background: <Rect x={26} y={76} width={68} height={10} fill="#C9B08A" />,
+  },
+  refrigerated: {
+    surfaceY: 80,
+    surfaceDip: -2,
+    bubbleCount: 2,
+    eyeY: 59,
+    background: (
+      <>
+        <Path d={JAR_PATH} fill="#DDEFF7" />
+        <Path
+          d="M60 31v14M54 34.5l12 7M66 34.5l-12 7"
+          {...INK_LINE}
+          stroke="#5B9DBD"
+          strokeWidth={2.2}
+        />
+      </>
+    ),
+  },
 };
 
-export function JarIllustration({ phase, size }: { phase: JarPhase; size: number }): ReactNode {
+interface JarIllustrationProps {
+  phase: JarPhase;
+  size: number;
+  /** Makes the bubbles rise while the starter is active, unless motion is reduced. */
+  isAnimated?: boolean;
+}
+
+export function JarIllustration({
+  phase,
+  size,
+  isAnimated = false,
+}: JarIllustrationProps): ReactNode {
+  const { surfaceY, surfaceDip, bubbleCount, eyeY, background } = CONTENTS[phase];
+  const surfacePath = `M26 ${surfaceY}q34 ${surfaceDip} 68 0`;
+  const isFermenting = phase === 'rising' || phase === 'atPeak' || phase === 'pastPeak';
   return (
     <Illustration size={size}>
       <Path d={JAR_PATH} fill="#FFFDF8" />
-      <Path d={`${SURFACES[phase]}V100a12 12 0 0 1-12 12H38a12 12 0 0 1-12-12z`} fill="#F6DCAA" />
-      <Path d={SURFACES[phase]} {...INK_LINE} />
-      <G fill="#FFFDF8" stroke="#C99A52" strokeWidth={1.5}>
-        <Circle cx={40} cy={103} r={2.4} />
-        <Circle cx={76} cy={103} r={3.2} />
-      </G>
-      <Path d={JAR_PATH} {...INK_LINE} />
+      {background}
+      <Path d={surfacePath + JAR_BOTTOM_PATH} fill="#F6DCAA" />
+      <JarBubbles
+        count={bubbleCount}
+        topY={surfaceY + 3 + Math.max(0, surfaceDip / 2)}
+        isAnimated={isAnimated && isFermenting}
+      />
+      <Path d={surfacePath + JAR_PATH} {...INK_LINE} />
       <Rect x={29} y={9} width={62} height={14} rx={5} fill="#1D7368" {...INK_LINE} />
       <Rect
         x={23}
@@ -40,9 +98,7 @@ export function JarIllustration({ phase, size }: { phase: JarPhase; size: number
         {...INK_LINE}
         strokeWidth={2.4}
       />
-      <Circle cx={48} cy={73} r={3} fill={INK} />
-      <Circle cx={72} cy={73} r={3} fill={INK} />
-      <Path d="M54 79q6 6 12 0" {...INK_LINE} />
+      <JarFace phase={phase} eyeY={eyeY} />
     </Illustration>
   );
 }

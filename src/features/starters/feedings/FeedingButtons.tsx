@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import type { Feeding } from '@/domain/starters/feeding';
+import type { Starter } from '@/domain/starters/starter';
+import { useLocalization } from '@/i18n/localization';
+import { useServices } from '@/services/ServicesProvider';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { runAction } from '@/ui/overlay/toast';
+
+import { recordPeak, repeatLastFeeding } from './feedingActions';
+
+type FeedButtonProps = Pick<ButtonProps, 'variant' | 'isCompact' | 'fills'> & { starter: Starter };
+
+export function FeedButton({ starter, ...props }: FeedButtonProps): ReactNode {
+  const services = useServices();
+  const { t } = useLocalization();
+  return (
+    <Button
+      label={t('starters.feeding.feed')}
+      accessibilityLabel={t('starters.feeding.feedNamed', { name: starter.name })}
+      onPress={() => runAction(() => repeatLastFeeding(services, starter))}
+      {...props}
+    />
+  );
+}
+
+export function RecordPeakButton({ feeding }: { feeding: Feeding }): ReactNode {
+  const services = useServices();
+  return (
+    <Button
+      label={useLocalization().t('starters.peak.action')}
+      onPress={() => runAction(() => recordPeak(services, feeding))}
+      fills
+    />
+  );
+}
