@@ -4,7 +4,7 @@ import { HOUR_MS } from '../time';
 import { FEEDING_INTERVAL_MS, selectRecentFeedings, type Feeding } from './feeding';
 import { calculateHealthScore, getStrengthForScore, type HealthScore } from './healthScore';
 
-const DEFAULT_HOURS_TO_PEAK = 6;
+export const DEFAULT_HOURS_TO_PEAK = 6;
 const PEAK_TOLERANCE_MS = HOUR_MS;
 const LOW_SCORE_THRESHOLD = 40;
 const LOW_RISE_RATIO_THRESHOLD = 1.3;
