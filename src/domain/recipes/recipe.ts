@@ -71,11 +71,13 @@ export const flourShareSchema = z.object({
   pct: createRangeSchema(RECIPE_RANGES.flourSharePct),
 });
 
+export function isBlendComplete(flours: readonly FlourShare[]): boolean {
+  return Math.abs(calculateSum(flours.map(({ pct }) => pct)) - 100) < 0.01;
+}
+
 export const flourBlendSchema = z
   .array(flourShareSchema)
-  .refine((flours) => Math.abs(calculateSum(flours.map(({ pct }) => pct)) - 100) < 0.01, {
-    message: 'flours[].pct must sum to 100',
-  });
+  .refine(isBlendComplete, { message: 'flours[].pct must sum to 100' });
 
 export const extraSchema = z.object({
   name: createTextSchema(RECIPE_RANGES.extraNameLength),

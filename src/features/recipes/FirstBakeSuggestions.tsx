@@ -1,5 +1,22 @@
 import type { ReactNode } from 'react';
 
+import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
+import { useLocalization } from '@/i18n/localization';
+import { Section } from '@/ui/Section';
+
+import { openRecipe } from './recipeNavigation';
+import { RecipeRow } from './RecipeRow';
+
+const FIRST_BAKE_RECIPE_IDS = ['country-loaf', 'same-day-focaccia'];
+
 export function FirstBakeSuggestions(): ReactNode {
-  return null;
+  const { t, language } = useLocalization();
+  const recipes = FIRST_BAKE_RECIPE_IDS.flatMap((id) => findCuratedRecipe(language, id) ?? []);
+  return (
+    <Section title={t('recipes.firstBakes')}>
+      {recipes.map((recipe) => (
+        <RecipeRow key={recipe.id} recipe={recipe} onPress={openRecipe} />
+      ))}
+    </Section>
+  );
 }

@@ -1,0 +1,98 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import type { Appearance, Recipe } from '@/domain/recipes/recipe';
+import { canCreate } from '@/domain/tier';
+import { requestPro } from '@/features/paywall/requestPro';
+import { useLocalization } from '@/i18n/localization';
+import { useIsPro } from '@/state/entitlementStore';
+import { spacing } from '@/theme/tokens';
+import { Banner } from '@/ui/Banner';
+import { EmptyState } from '@/ui/EmptyState';
+import { BreadIllustration, BreadTile } from '@/ui/illustrations/BreadIllustration';
+import { Column } from '@/ui/layout';
+import { runAction } from '@/ui/overlay/toast';
+
+import { openRecipeEditor } from './recipeNavigation';
+
+const TIN_LOAF: Appearance = { shape: 'tin', crust: 'dark', topping: 'oats' };
+const BAGUETTE: Appearance = { shape: 'baguette', crust: 'amber', topping: 'none' };
+const RING: Appearance = { shape: 'ring', crust: 'golden', topping: 'sesame' };
+
+export function NoUserRecipes(): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <EmptyState
+      illustration={
+        <>
+          <BreadIllustration appearance={TIN_LOAF} size={116} />
+          <BreadIllustration appearance={BAGUETTE} size={116} />
+        </>
+      }
+      title={t('recipes.list.emptyTitle')}
+      message={t('recipes.list.emptyMessage')}
+      primaryAction={{
+        label: t('recipes.list.write'),
+        icon: Plus,
+        onPress: () => openRecipeEditor(),
+      }}
+    />
+  );
+}
+
+interface NoMatchingRecipesProps {
+  /** The collection that is not showing, and how many of its recipes match. */
+  otherSource: Recipe['source'];
+  otherMatchCount: number;
+  onShowOtherSource: () => void;
+  onClearFilter: () => void;
+}
+
+export function NoMatchingRecipes({
+  otherSource,
+  otherMatchCount,
+  onShowOtherSource,
+  onClearFilter,
+}: NoMatchingRecipesProps): ReactNode {
+  const { t } = useLocalization();
+  const clearAction = { label: t('recipes.list.clearFilters'), onPress: onClearFilter };
+  const otherSourceAction = {
+    label: t(
+      otherSource === 'user' ? 'recipes.list.showUserMatches' : 'recipes.list.showCuratedMatches',
+      { count: otherMatchCount },
+    ),
+    onPress: onShowOtherSource,
+  };
+  return (
+    <EmptyState
+      tone="surface"
+      illustration={<BreadTile appearance={RING} size={104} />}
+      title={t('recipes.list.noMatchTitle')}
+      message={t('recipes.list.noMatchMessage')}
+      primaryAction={otherMatchCount > 0 ? otherSourceAction : undefined}
+      secondaryAction={clearAction}
+    />
+  );
+}
+
+export function UserRecipesFooter({ recipeCount }: { recipeCount: number }): ReactNode {
+  const { t } = useLocalization();
+  const isPro = useIsPro();
+  return (
+    <Column style={{ paddingTop: spacing.md }}>
+      {!canCreate('recipes', recipeCount, isPro) && (
+        <Banner
+          tint="premium"
+          icon={Sparkles}
+          title={t('recipes.list.limitTitle')}
+          message={t('recipes.list.limitMessage')}
+          action={{
+            label: t('recipes.list.limitAction'),
+            onPress: () => runAction(() => requestPro('recipes')),
+          }}
+        />
+      )}
+    </Column>
+  );
+}
