@@ -13,8 +13,6 @@ export const recipeScenarios: Record<string, Scenario> = {
       title: 'The enormous seeded Sunday loaf for when everyone comes over',
       description:
         'Enough for a long lunch and a week of toast. Soak the seeds the night before, and clear a whole shelf of the fridge for the retard.',
-      flourG: 5000,
-      yieldCount: 10,
       method: '',
     }),
 };

@@ -1,14 +1,18 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import type { Appearance, Recipe } from '@/domain/recipes/recipe';
 import { canCreate } from '@/domain/tier';
+import { startImport } from '@/features/backup/startImport';
 import { requestPro } from '@/features/paywall/requestPro';
 import { useLocalization } from '@/i18n/localization';
+import { useServices } from '@/services/ServicesProvider';
 import { useIsPro } from '@/state/entitlementStore';
 import { spacing } from '@/theme/tokens';
 import { Banner } from '@/ui/Banner';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { BreadIllustration, BreadTile } from '@/ui/illustrations/BreadIllustration';
 import { Column } from '@/ui/layout';
@@ -20,8 +24,19 @@ const TIN_LOAF: Appearance = { shape: 'tin', crust: 'dark', topping: 'oats' };
 const BAGUETTE: Appearance = { shape: 'baguette', crust: 'amber', topping: 'none' };
 const RING: Appearance = { shape: 'ring', crust: 'golden', topping: 'sesame' };
 
+function useImportAction(): ButtonProps {
+  const { t } = useLocalization();
+  const services = useServices();
+  return {
+    label: t('recipes.list.import'),
+    icon: FileDown,
+    onPress: () => runAction(() => startImport(services)),
+  };
+}
+
 export function NoUserRecipes(): ReactNode {
   const { t } = useLocalization();
+  const importAction = useImportAction();
   return (
     <EmptyState
       illustration={
@@ -37,6 +52,7 @@ export function NoUserRecipes(): ReactNode {
         icon: Plus,
         onPress: () => openRecipeEditor(),
       }}
+      secondaryAction={importAction}
     />
   );
 }
@@ -79,6 +95,7 @@ export function NoMatchingRecipes({
 export function UserRecipesFooter({ recipeCount }: { recipeCount: number }): ReactNode {
   const { t } = useLocalization();
   const isPro = useIsPro();
+  const importAction = useImportAction();
   return (
     <Column style={{ paddingTop: spacing.md }}>
       {!canCreate('recipes', recipeCount, isPro) && (
@@ -93,6 +110,7 @@ export function UserRecipesFooter({ recipeCount }: { recipeCount: number }): Rea
           }}
         />
       )}
+      <Button {...importAction} />
     </Column>
   );
 }

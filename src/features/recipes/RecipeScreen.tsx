@@ -1,6 +1,7 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
 import { useSchemaForm } from '@/ui/form/useSchemaForm';
+import { IconButton } from '@/ui/IconButton';
 import { IngredientList } from '@/ui/IngredientList';
 import type { MenuItem } from '@/ui/overlay/prompts';
 import { runAction } from '@/ui/overlay/toast';
@@ -26,6 +28,7 @@ import { openPlan, openRecipeEditor } from './recipeNavigation';
 import { MethodSection, TimingSection } from './RecipeSections';
 import { RecipeSummaryCard } from './RecipeSummaryCard';
 import { ScaleControls } from './ScaleControls';
+import { showShareMenu } from './shareMenu';
 import { useRecipe } from './useRecipes';
 
 const scaleSchema = recipeContentSchema.pick({ flourG: true });
@@ -61,6 +64,13 @@ function RecipeDetail({ recipe, onDelete }: { recipe: Recipe; onDelete: () => vo
     <StackScreen
       title={t(`recipes.category.${recipe.category}`)}
       overline={t(isCurated ? 'recipes.list.curated' : 'recipes.list.mine')}
+      actions={
+        <IconButton
+          icon={Share}
+          label={t('recipes.share.action')}
+          onPress={() => showShareMenu(services, scaledRecipe)}
+        />
+      }
       menuItems={isCurated ? [] : userMenuItems}
       footer={
         <>

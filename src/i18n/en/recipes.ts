@@ -23,7 +23,7 @@ export const recipes = {
     add: 'Add a recipe',
     write: 'Write a recipe',
     import: 'Import a recipe file',
-    emptyTitle: 'No recipes of your own yet',
+    emptyTitle: 'No recipes here yet',
     emptyMessage: 'Write down the loaf you always bake, or save a curated one and make it yours.',
     noMatchTitle: 'No recipes match',
     noMatchMessage: 'Try another word, an ingredient such as walnut, or a different category.',

@@ -10,8 +10,8 @@ export const boule: BreadShape = {
     ['outline', BOULE_BODY],
   ],
   top: 'M18 64C21 43 39 29 60 29S99 43 102 64C103 76 82 83 60 83S17 76 18 64z',
-  scores: 'M25 60C35 34 74 27 96 53C73 48 47 51 25 60z',
-  decoration: 'M39 67l-4 7M53 64l-2 10M67 63l2 10M81 64l5 8',
+  scores: 'M22 64C26 42 56 28 85 37C72 52 46 60 22 64z',
+  decoration: 'M42 76Q72 73 95 55M56 74l5-8M56 74l8 5M69 70l3-9M69 70l9 4M81 64l2-9M81 64l9 2',
   toppedScores:
     'M39 35Q52 36 60 44Q68 36 81 35Q77 44 69 50Q83 56 89 70Q71 67 60 57Q49 67 31 70Q37 56 51 50Q43 44 39 35z',
   anchors: [

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Controller, useFieldArray, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { isBlendComplete, RECIPE_RANGES } from '@/domain/recipes/recipe';
 import {
@@ -19,8 +20,12 @@ import { Section } from '@/ui/Section';
 import type { RecipeFormProps } from './recipeForm';
 import { RemoveRowButton } from './RemoveRowButton';
 
+const MIN_TYPE_WIDTH = 124;
+const SHARE_WIDTH = 100;
+
 export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactNode {
   const { t, formatNumber } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const { fields, replace } = useFieldArray({ control, name: 'flours' });
   const flours = useWatch({ control, name: 'flours' });
   const totalError = isBlendComplete(flours)
@@ -32,8 +37,8 @@ export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactN
       {fields.map(({ id }, index) => {
         const position = index + 1;
         return (
-          <Row key={id} align="flex-start">
-            <Column fills>
+          <Row key={id} align="flex-start" wraps>
+            <Column style={{ flexGrow: 1, flexBasis: MIN_TYPE_WIDTH * fontScale }}>
               <Controller
                 control={control}
                 name={`flours.${index}.type`}
@@ -47,8 +52,8 @@ export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactN
               />
             </Column>
             {fields.length > 1 && (
-              <>
-                <Column style={{ width: '28%' }}>
+              <Row align="flex-start">
+                <Column style={{ width: SHARE_WIDTH * fontScale }}>
                   <NumberField
                     control={control}
                     name={`flours.${index}.pct`}
@@ -61,7 +66,7 @@ export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactN
                   label={t('recipes.editor.removeFlour', { position })}
                   onPress={() => replace(removeFlourShare(flours, index))}
                 />
-              </>
+              </Row>
             )}
           </Row>
         );
