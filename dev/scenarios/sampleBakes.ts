@@ -1,5 +1,3 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
-
 import { saveBake } from '@/db/bakeRepository';
 import type { Bake } from '@/domain/bakes/bake';
 import { createBake, type BakePlan } from '@/domain/bakes/createBake';
@@ -7,6 +5,7 @@ import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import { MINUTE_MS } from '@/domain/time';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 interface SampleBakeOptions extends Partial<Pick<BakePlan, 'id' | 'starterFeeding'>> {
   recipeId?: string;

@@ -22,7 +22,7 @@ export function syncFeedingLog(database: Database, before: Bake, after: Bake, no
   const entry = listStarterEntries(database).find(({ starter }) => starter.id === after.starterId);
   if (entry?.access !== 'writable') return;
   saveFeeding(database, {
-...createNextFeeding(entry.starter, null, { id, fedAt: now }),
+    ...createNextFeeding(entry.starter, null, { id, fedAt: now }),
     seedG: clamp(feeding.seedG, FEEDING_RANGES.weightG),
     flourG: clamp(feeding.flourG, FEEDING_RANGES.weightG),
     waterG: clamp(feeding.waterG, FEEDING_RANGES.weightG),
