@@ -16,11 +16,13 @@ interface Grid {
   retardHours: number[];
   /** Offsets from `anchorAt`. */
   anchorOffsetsMs: number[];
+  /** Under the finish anchor the start follows the other values, and this limits it. */
+  maxStartChangeMs: number;
 }
 
 /** Longer than any plan: 14 h of bulk, 48 h of retard and 12 h of other steps. */
 const MAX_PLAN_MS = 74 * HOUR_MS;
-const MAX_START_CHANGE_MS = 12 * HOUR_MS;
+const MAX_START_OFFSET_MS = 12 * HOUR_MS;
 
 function listSequence(first: number, last: number, step: number): number[] {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
@@ -34,46 +36,46 @@ function sortByDistance(values: number[], ownValue: number): number[] {
 }
 
 function createGrid({ input, scheduleAnchor }: PlanRequest): Grid {
-  const startOffsetsMs = listSequence(-MAX_START_CHANGE_MS, MAX_START_CHANGE_MS, 30 * MINUTE_MS);
+  const startOffsetsMs = listSequence(-MAX_START_OFFSET_MS, MAX_START_OFFSET_MS, 30 * MINUTE_MS);
   return {
     starterPcts: sortByDistance(listSequence(5, 30, 5), input.starterPct),
     retardHours:
       input.retardHours === 0 ? [0] : sortByDistance(listSequence(8, 36, 0.5), input.retardHours),
     anchorOffsetsMs: scheduleAnchor === 'start' ? sortByDistance(startOffsetsMs, 0) : [0],
+    maxStartChangeMs: Infinity,
   };
 }
 
-/** `tasks` are relative to a start at 0. */
+/** `tasks` are relative to a start at 0, and `periods` are ordered by `startAt`. */
 function hasConflict(tasks: TimeRange[], startAt: number, periods: TimeRange[]): boolean {
-  return tasks.some((task) =>
-    periods.some(
-      (period) => startAt + task.startAt < period.endAt && period.startAt < startAt + task.endAt,
-    ),
-  );
+  for (const task of tasks) {
+    for (const period of periods) {
+      if (period.startAt >= startAt + task.endAt) break;
+      if (period.endAt > startAt + task.startAt) return true;
+    }
+  }
+  return false;
 }
 
 /**
  * The conflict-free plan on `grid` with the smallest change in starter, then in start time, then in
- * retard. With `requiredStartAt`, only plans that start at that instant qualify.
+ * retard.
  */
-function findBestPlan(
-  request: PlanRequest,
-  grid: Grid,
-  requiredStartAt?: number,
-): Alternative | null {
+function findBestPlan(request: PlanRequest, grid: Grid): Alternative | null {
   const { input: ownInput, scheduleAnchor, anchorAt } = request;
   const ownStartAt = calculatePlanRange(request).startAt;
   const earliestStartAt = getEarliestStartAt(request.now);
   const periods = listUnavailablePeriods(request.unavailableIntervals, {
-    startAt: anchorAt - (scheduleAnchor === 'start' ? MAX_START_CHANGE_MS : MAX_PLAN_MS),
-    endAt: anchorAt + (scheduleAnchor === 'start' ? MAX_START_CHANGE_MS + MAX_PLAN_MS : MINUTE_MS),
+    startAt: anchorAt - (scheduleAnchor === 'start' ? MAX_START_OFFSET_MS : MAX_PLAN_MS),
+    endAt: anchorAt + (scheduleAnchor === 'start' ? MAX_START_OFFSET_MS + MAX_PLAN_MS : MINUTE_MS),
   });
   const getStarterChange = (pct: number): number => Math.abs(pct - ownInput.starterPct);
+  const getStartChange = (startAt: number): number => Math.abs(startAt - ownStartAt);
+  const getRetardChange = (hours: number): number => Math.abs(hours - ownInput.retardHours);
   const comparePlans = (left: Alternative, right: Alternative): number =>
     getStarterChange(left.starterPct) - getStarterChange(right.starterPct) ||
-    Math.abs(left.startAt - ownStartAt) - Math.abs(right.startAt - ownStartAt) ||
-    Math.abs(left.retardHours - ownInput.retardHours) -
-      Math.abs(right.retardHours - ownInput.retardHours);
+    getStartChange(left.startAt) - getStartChange(right.startAt) ||
+    getRetardChange(left.retardHours) - getRetardChange(right.retardHours);
 
   let bestPlan: Alternative | null = null;
   for (const starterPct of grid.starterPcts) {
@@ -83,10 +85,11 @@ function findBestPlan(
       const input = { ...ownInput, starterPct, retardHours };
       const tasks = listTasks(calculateSchedule(input, 0));
       const baseStartAt = calculatePlanRange({ input, scheduleAnchor, anchorAt }).startAt;
+      const maxStartChangeMs = bestPlan ? getStartChange(bestPlan.startAt) : grid.maxStartChangeMs;
       // The offsets are sorted by distance, so the first one that fits is the best.
       const offsetMs = grid.anchorOffsetsMs.find((candidateMs) => {
         const startAt = baseStartAt + candidateMs;
-        const isAllowed = startAt >= earliestStartAt && startAt === (requiredStartAt ?? startAt);
+        const isAllowed = startAt >= earliestStartAt && getStartChange(startAt) <= maxStartChangeMs;
         return isAllowed && !hasConflict(tasks, startAt, periods);
       });
       if (offsetMs === undefined) continue;
@@ -115,10 +118,9 @@ export function searchAlternatives(request: PlanRequest): Alternative[] {
   const grid = createGrid(request);
   const bestOverall = findBestPlan(request, grid);
   if (!bestOverall) return [];
-  const ownStartAt = calculatePlanRange(request).startAt;
   const plans = [
     bestOverall,
-    findBestPlan(request, { ...grid, anchorOffsetsMs: [0] }, ownStartAt),
+    findBestPlan(request, { ...grid, anchorOffsetsMs: [0], maxStartChangeMs: 0 }),
     findBestPlan(request, { ...grid, retardHours: [request.input.retardHours] }),
   ].filter((plan) => plan !== null);
   return plans.filter(

@@ -1,0 +1,109 @@
+import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
+import {
+  ALL_DAY_INTERVAL,
+  buildPlanRequest,
+  SLEEP_INTERVAL,
+  WORK_INTERVAL,
+} from '@test/fixtures/plans';
+
+import { findFasterPlan, searchAlternatives } from './searchAlternatives';
+
+describe('searchAlternatives', () => {
+  const eveningStart = { input: { roomTempC: 21 }, anchorAt: getSaturdayAt('19:30') };
+
+  test('offers an earlier start, and less starter for the same start, at 21 °C and 19:30', () => {
+    expect(searchAlternatives(buildPlanRequest(eveningStart))).toMatchObject([
+      { startAt: getSaturdayAt('15:00'), starterPct: 20, retardHours: 12 },
+      { startAt: getSaturdayAt('19:30'), starterPct: 5, retardHours: 11.5 },
+    ]);
+  });
+
+  test('moves the start to the next morning when an earlier one has passed', () => {
+    const [best] = searchAlternatives(
+      buildPlanRequest({ ...eveningStart, now: getSaturdayAt('19:30') }),
+    );
+    expect(best).toMatchObject({
+      startAt: getSundayAt('07:00'),
+      starterPct: 20,
+      retardHours: 16.5,
+    });
+  });
+
+  test('changes only the retard when that is enough', () => {
+    const [best] = searchAlternatives(buildPlanRequest({ input: { retardHours: 10 } }));
+    expect(best).toMatchObject({
+      startAt: getSaturdayAt('13:10'),
+      starterPct: 20,
+      retardHours: 11.5,
+    });
+  });
+
+  test('keeps the finish time and lets the start follow', () => {
+    const anchorAt = Date.parse('2027-01-11T15:00');
+    expect(
+      searchAlternatives(buildPlanRequest({ scheduleAnchor: 'finish', anchorAt }))[0],
+    ).toMatchObject({
+      startAt: getSundayAt('16:10'),
+      endAt: anchorAt,
+      retardHours: 15,
+    });
+  });
+
+  test('avoids away hours', () => {
+    const saturdayAfternoon = {
+      ...WORK_INTERVAL,
+      weekdays: [6],
+      startMinute: 13 * 60,
+      endMinute: 15 * 60,
+    };
+    const request = buildPlanRequest({ unavailableIntervals: [SLEEP_INTERVAL, saturdayAfternoon] });
+    expect(searchAlternatives(request)[0].startAt).toBe(getSaturdayAt('15:10'));
+  });
+
+  test('adds no retard to a plan without one', () => {
+    const request = buildPlanRequest({
+      ...eveningStart,
+      input: { retardHours: 0, proofMinutes: 60 },
+    });
+    expect(new Set(searchAlternatives(request).map(({ retardHours }) => retardHours))).toEqual(
+      new Set([0]),
+    );
+  });
+
+  test('offers nothing when the intervals cover the whole day', () => {
+    expect(
+      searchAlternatives(buildPlanRequest({ unavailableIntervals: [ALL_DAY_INTERVAL] })),
+    ).toEqual([]);
+  });
+});
+
+describe('findFasterPlan', () => {
+  const buildFinishRequest = (anchorAt, now) =>
+    buildPlanRequest({ scheduleAnchor: 'finish', anchorAt, now });
+
+  test('shortens the retard to reach the finish time', () => {
+    expect(
+      findFasterPlan(buildFinishRequest(getSundayAt('09:00'), getSaturdayAt('15:00'))),
+    ).toMatchObject({
+      startAt: getSaturdayAt('15:10'),
+      starterPct: 20,
+      retardHours: 10,
+    });
+  });
+
+  test('replaces the retard with a room proof for bread on the same day', () => {
+    expect(
+      findFasterPlan(buildFinishRequest(getSaturdayAt('19:00'), getSaturdayAt('09:00'))),
+    ).toMatchObject({
+      startAt: getSaturdayAt('10:10'),
+      retardHours: 0,
+      proofMinutes: 60,
+    });
+  });
+
+  test('returns null when no dough is fast enough', () => {
+    expect(
+      findFasterPlan(buildFinishRequest(getSaturdayAt('15:00'), getSaturdayAt('13:10'))),
+    ).toBeNull();
+  });
+});
