@@ -18,8 +18,6 @@ import { BreadIllustration, BreadTile } from '@/ui/illustrations/BreadIllustrati
 import { Column } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 
-import { openRecipeEditor } from './recipeNavigation';
-
 const TIN_LOAF: Appearance = { shape: 'tin', crust: 'dark', topping: 'oats' };
 const BAGUETTE: Appearance = { shape: 'baguette', crust: 'amber', topping: 'none' };
 const RING: Appearance = { shape: 'ring', crust: 'golden', topping: 'sesame' };
@@ -34,7 +32,7 @@ function useImportAction(): ButtonProps {
   };
 }
 
-export function NoUserRecipes(): ReactNode {
+export function NoUserRecipes({ onAdd }: { onAdd: () => void }): ReactNode {
   const { t } = useLocalization();
   const importAction = useImportAction();
   return (
@@ -50,7 +48,7 @@ export function NoUserRecipes(): ReactNode {
       primaryAction={{
         label: t('recipes.list.write'),
         icon: Plus,
-        onPress: () => openRecipeEditor(),
+        onPress: onAdd,
       }}
       secondaryAction={importAction}
     />

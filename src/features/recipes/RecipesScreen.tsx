@@ -93,7 +93,7 @@ export function RecipesScreen(): ReactNode {
   );
 
   const emptyState = isCollectionEmpty ? (
-    <NoUserRecipes />
+    <NoUserRecipes onAdd={addRecipe} />
   ) : (
     <NoMatchingRecipes
       otherSource={otherSource}
