@@ -13,6 +13,9 @@ export const bakeScenarios: Record<string, Scenario> = {
     addSampleBake(services, { elapsedMin: -420, starterFeeding });
   },
   'bake-mixing': (services) => void addSampleBake(services, { elapsedMin: 2 }),
+  'bake-autolyse': (services) => void addSampleBake(services, { elapsedMin: 35 }),
+  'bake-proof': (services) =>
+    void addSampleBake(services, { recipeId: 'same-day-focaccia', elapsedMin: 340 }),
   'bake-bulk': (services) => void addSampleBake(services, { elapsedMin: 131 }),
   'bake-fold-due': (services) =>
     void addSampleBake(services, { elapsedMin: 126, unattendedMin: 10 }),

@@ -17,6 +17,7 @@ import { Text } from '@/ui/Text';
 
 import { runDelay, runMarkDone, runMarkFed, runStartNow } from './bakeCommands';
 import { getEventTitle, getStepTitle } from './stepTitles';
+import { useIsNarrow } from './useIsNarrow';
 
 function describeMarkDone(localization: Localization, bake: Bake, step: Step): string {
   const { t } = localization;
@@ -41,6 +42,7 @@ interface BakeButtonsProps extends Pick<ButtonProps, 'isCompact' | 'isLarge'> {
 export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): ReactNode {
   const localization = useLocalization();
   const services = useServices();
+  const isNarrow = useIsNarrow();
   const { t } = localization;
   const { bake, status, step, event, completableStep } = focus;
   const isStartOverdue = status === 'overdue' && event.type === 'stepStart';
@@ -60,6 +62,7 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
     icon: Check,
     onPress: () => runAction(() => runMarkDone(services, bake, completableStep)),
   };
+  const nextAction = markDone ?? (event.type === 'feeding' ? markFed : startNow);
 
   return (
     <Column gap="sm">
@@ -73,7 +76,8 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
         />
         <Button
           {...size}
-          {...(markDone ?? (event.type === 'feeding' ? markFed : startNow))}
+          {...nextAction}
+          icon={isNarrow ? undefined : nextAction.icon}
           fills
           variant={isStartOverdue ? 'outlined' : mainVariant}
         />

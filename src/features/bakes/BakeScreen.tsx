@@ -8,6 +8,7 @@ import type { Bake } from '@/domain/bakes/bake';
 import { getBakeFocus } from '@/domain/bakes/bakeFocus';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
+import { openBakeLog, openLogBake } from '@/features/journal/journalNavigation';
 import { ReminderBanner } from '@/features/reminders/ReminderBanner';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
@@ -18,8 +19,7 @@ import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { StackScreen } from '@/ui/screen/StackScreen';
 
 import { BakeButtons } from './BakeButtons';
-import { listBakeMenuItems } from './bakeMenu';
-import { openBakeLogForm } from './bakeNavigation';
+import { listBakeMenuItems, listOutcomeMenuItems } from './bakeMenu';
 import { BakeOutcomeCard } from './BakeOutcomeCard';
 import { BakeSections } from './BakeSections';
 import { BakeStatusCard } from './BakeStatusCard';
@@ -30,19 +30,14 @@ function OutcomeButton({ bake }: { bake: Bake }): ReactNode {
   const { t } = useLocalization();
   const bakeLog = useDatabaseQuery([bakeLogs], findBakeLogByBakeId, bake.id);
   if (bakeLog) {
-    return (
-      <Button
-        label={t('bakes.action.openLog')}
-        onPress={() => router.navigate(`/journal/${bakeLog.id}`)}
-      />
-    );
+    return <Button label={t('bakes.action.openLog')} onPress={() => openBakeLog(bakeLog.id)} />;
   }
   if (bake.status === 'done') {
     return (
       <Button
         variant="primary"
         label={t('bakes.action.log')}
-        onPress={() => openBakeLogForm(bake.id)}
+        onPress={() => openLogBake({ bakeId: bake.id })}
       />
     );
   }
@@ -71,7 +66,11 @@ function BakeDetail({ storedBake }: { storedBake: Bake }): ReactNode {
       overline={
         focus ? t('bakes.status.ready', { time: formatWeekdayTime(getFinishAt(bake)) }) : outcome
       }
-      menuItems={focus ? listBakeMenuItems(services, localization, focus) : []}
+      menuItems={
+        focus
+          ? listBakeMenuItems(services, localization, focus)
+          : listOutcomeMenuItems(services, localization, bake)
+      }
       footer={
         <Column fills>
           {focus ? (

@@ -13,39 +13,33 @@ import { Text } from '@/ui/Text';
 import { isTaskDue } from './focusPresentation';
 import { getCountdownCaption } from './stepTitles';
 
-// These are the only components that a clock tick re-renders.
-
 interface TimerReading {
-  /** Empty for a task that is due and not late. */
-  parts: DurationPart[];
-  caption: string | null;
-  /** The reading as one phrase, without what it counts down to: "18 min 42 s", "2 h overdue". */
+  /** The reading as one phrase: "18 min 42 s", "2 h overdue", "Now". */
   text: string;
+  /** The duration within `text`. Empty for a task that is due and not late. */
+  parts: DurationPart[];
+  /** The words of `text` before and after the duration. Their order depends on the language. */
+  prefix?: string;
+  suffix?: string;
 }
 
 function readTimer(localization: Localization, focus: BakeFocus, now: number): TimerReading {
   const { t, formatCountdown, getCountdownParts } = localization;
-  const { bake, event, status } = focus;
+  const { event, status } = focus;
   if (!isTaskDue(focus)) {
-    return {
-      parts: getCountdownParts(event.at - now),
-      caption: getCountdownCaption(localization, bake, event),
-      text: formatCountdown(event.at - now),
-    };
+    return { text: formatCountdown(event.at - now), parts: getCountdownParts(event.at - now) };
   }
   const lateMs = Math.floor((now - event.at) / MINUTE_MS) * MINUTE_MS;
   const isTaskUnderWay =
     status === 'due' && event.type === 'stepStart' && isTaskStep(event.step.kind);
-  if (lateMs <= 0 || isTaskUnderWay)
-    return { parts: [], caption: null, text: t('bakes.status.now') };
-  const lateness = status === 'overdue' ? 'overdue' : 'late';
+  if (lateMs <= 0 || isTaskUnderWay) return { text: t('bakes.status.now'), parts: [] };
   const parts = getCountdownParts(lateMs).filter(({ value }) => value > 0);
   const duration = parts.map(({ value, unit }) => `${value} ${unit}`).join(' ');
-  return {
-    parts,
-    caption: t(`bakes.status.${lateness}`),
-    text: t(`bakes.status.${lateness}By`, { duration }),
-  };
+  const text = t(status === 'overdue' ? 'bakes.status.overdueBy' : 'bakes.status.lateBy', {
+    duration,
+  });
+  const [prefix, suffix] = text.split(duration).map((words) => words.trim());
+  return { text, parts, prefix, suffix };
 }
 
 /** Re-renders when the displayed text changes: each second within the last hour, else each minute. */
@@ -68,13 +62,18 @@ interface FocusTimerProps {
 
 /** The countdown to the next event, or how late the due task is. */
 export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProps): ReactNode {
-  const { parts, caption, text } = useTimerReading(focus);
+  const localization = useLocalization();
+  const { text, parts, prefix, suffix } = useTimerReading(focus);
   const variants = SIZES[size];
-  const label = isTaskDue(focus) ? text : `${text} ${caption ?? ''}`;
+  const caption = isTaskDue(focus)
+    ? null
+    : getCountdownCaption(localization, focus.bake, focus.event);
+  const label = caption === null ? text : `${text} ${caption}`;
   return (
     <Column accessible role="timer" aria-label={label} gap="none" align={align}>
       <Row align="baseline" justify={align} wraps style={{ rowGap: 0 }}>
         {parts.length === 0 && <Text variant={variants.value}>{text}</Text>}
+        {prefix ? <Text variant={variants.unit}>{prefix}</Text> : null}
         {parts.map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">
             <Text variant={variants.value} maxFontSizeMultiplier={1}>
@@ -85,9 +84,9 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
             </Text>
           </Row>
         ))}
-        {isTaskDue(focus) && caption !== null && <Text variant={variants.unit}>{caption}</Text>}
+        {suffix ? <Text variant={variants.unit}>{suffix}</Text> : null}
       </Row>
-      {!isTaskDue(focus) && (
+      {caption !== null && (
         <Text variant={variants.caption} isBold>
           {caption}
         </Text>

@@ -24,6 +24,7 @@ import {
 import { FocusTimer } from './FocusTimer';
 import { PhaseProgress } from './PhaseProgress';
 import { useNowForBakes, useStoredBake } from './useBakes';
+import { useIsNarrow } from './useIsNarrow';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.14;
 
@@ -31,6 +32,7 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
   const localization = useLocalization();
   const { system } = useServices();
   const { height } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { t } = localization;
   const nextEvent = formatNextEvents(localization, focus, now, 1);
   useFocusEffect(useCallback(() => system.keepScreenOn(), [system]));
@@ -47,8 +49,10 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
       <ScrollView contentContainerStyle={[useBodyPadding(), styles.content]}>
         <Card tone={getFocusTone(focus)} style={styles.card}>
           <Column gap="xs" align="center">
-            <FocusIllustration focus={focus} size={height * ILLUSTRATION_HEIGHT_RATIO} />
-            <Text role="heading" variant="display" align="center">
+            {!isNarrow && (
+              <FocusIllustration focus={focus} size={height * ILLUSTRATION_HEIGHT_RATIO} />
+            )}
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1} align="center">
               {getFocusTitle(localization, focus)}
             </Text>
           </Column>

@@ -14,6 +14,7 @@ import {
 import { startStepNow } from '@/domain/bakes/startStepNow';
 import { updateRoomTemperature } from '@/domain/bakes/updateRoomTemperature';
 import { MINUTE_MS } from '@/domain/time';
+import { openLogBake } from '@/features/journal/journalNavigation';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import { pickDateTime } from '@/ui/overlay/pickDateTime';
@@ -21,7 +22,6 @@ import { askQuestion, confirmAction } from '@/ui/overlay/prompts';
 import { showToast } from '@/ui/overlay/toast';
 
 import { changeBake, delayBake, undoBakeChange, type BakeChange } from './bakeActions';
-import { openBakeLogForm } from './bakeNavigation';
 import { askRoomTemperature } from './RoomTemperatureDialog';
 import { getEventTitle, getStepTitle } from './stepTitles';
 
@@ -99,7 +99,7 @@ export async function runMarkDone(services: Services, bake: Bake, step: Step): P
   if (!change) return;
   if (change.after.status === 'done') {
     reportChange(services, change, () => t('bakes.toast.finished', { title: bake.recipe.title }));
-    openBakeLogForm(bake.id);
+    openLogBake({ bakeId: bake.id });
     return;
   }
   const title = hasOpeningTask(step)

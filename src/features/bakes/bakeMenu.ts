@@ -1,13 +1,16 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import FileText from 'lucide-react-native/icons/file-text';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 
+import type { Bake } from '@/domain/bakes/bake';
 import type { BakeFocus } from '@/domain/bakes/bakeFocus';
 import { canSkipStep } from '@/domain/bakes/endStep';
 import { canUpdateRoomTemperature } from '@/domain/bakes/updateRoomTemperature';
+import { exportBakePdf } from '@/features/pdf/exportPdf';
 import type { Localization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import type { MenuItem } from '@/ui/overlay/prompts';
@@ -75,4 +78,20 @@ export function listBakeMenuItems(
     onSelect: () => runCancel(services, bake),
   });
   return items;
+}
+
+/** The menu of a bake that is finished or cancelled. */
+export function listOutcomeMenuItems(
+  services: Services,
+  { t }: Localization,
+  bake: Bake,
+): MenuItem[] {
+  if (bake.status !== 'done') return [];
+  return [
+    {
+      title: t('pdf.export'),
+      icon: FileText,
+      onSelect: () => exportBakePdf(services, { bakeId: bake.id }),
+    },
+  ];
 }

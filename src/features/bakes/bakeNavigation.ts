@@ -7,7 +7,3 @@ export function openBake(bakeId: string): void {
 export function openFullScreenStep(bakeId: string): void {
   router.navigate(`/kitchen/${bakeId}`);
 }
-
-export function openBakeLogForm(bakeId: string): void {
-  router.navigate({ pathname: '/log-bake', params: { bakeId } });
-}

@@ -14,6 +14,7 @@ import {
 } from '@/features/bakes/focusPresentation';
 import { FocusTimer } from '@/features/bakes/FocusTimer';
 import { PhaseProgress } from '@/features/bakes/PhaseProgress';
+import { useIsNarrow } from '@/features/bakes/useIsNarrow';
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
@@ -25,6 +26,7 @@ import { BakeLink } from './BakeLink';
 
 export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number }): ReactNode {
   const localization = useLocalization();
+  const isNarrow = useIsNarrow();
   const { t } = localization;
   const hasInstruction = isTaskDue(focus) || focus.event.type === 'feeding';
   const nextEvents = formatNextEvents(localization, focus, now, isTaskDue(focus) ? 1 : 2);
@@ -40,10 +42,12 @@ export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number
                 </Text>
                 <Icon icon={ChevronRight} size={14} />
               </Row>
-              <Text variant="title">{getFocusTitle(localization, focus)}</Text>
+              <Text variant="title" maxFontSizeMultiplier={1.15}>
+                {getFocusTitle(localization, focus)}
+              </Text>
             </Column>
             <Column style={styles.illustration}>
-              <FocusIllustration focus={focus} size={76} />
+              <FocusIllustration focus={focus} size={isNarrow ? 48 : 76} />
             </Column>
           </Row>
           <FocusTimer focus={focus} size="large" />

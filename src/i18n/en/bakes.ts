@@ -93,7 +93,6 @@ export const bakes = {
   status: {
     planned: 'Planned',
     now: 'Now',
-    late: 'late',
     overdue: 'overdue',
     lateBy: '{{duration}} late',
     overdueBy: '{{duration}} overdue',

@@ -95,7 +95,6 @@ export const bakes: Translation<'bakes'> = {
   status: {
     planned: '已计划',
     now: '现在',
-    late: '延误',
     overdue: '超时',
     lateBy: '晚了 {{duration}}',
     overdueBy: '超时 {{duration}}',

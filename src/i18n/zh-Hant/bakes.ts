@@ -95,7 +95,6 @@ export const bakes: Translation<'bakes'> = {
   status: {
     planned: '已排定',
     now: '現在',
-    late: '延誤',
     overdue: '逾時',
     lateBy: '晚了 {{duration}}',
     overdueBy: '逾時 {{duration}}',
