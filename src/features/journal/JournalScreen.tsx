@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,6 +36,8 @@ export function JournalScreen(): ReactNode {
   const rows = useMemo(() => groupIntoRows(entries), [entries]);
 
   const endSelection = useCallback(() => setSelectedIds(null), []);
+  // Leaving the tab ends the selection, so that it does not intercept Android's back gesture there.
+  useFocusEffect(useCallback(() => endSelection, [endSelection]));
   const toggleEntry = useCallback(
     (id: string) => setSelectedIds((ids) => toggleSelection(ids ?? [], id)),
     [],

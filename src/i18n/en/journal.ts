@@ -112,7 +112,6 @@ export const journal = {
     noNotes: 'No notes yet. Tap Edit to add how it tasted.',
     comparePrevious: 'Compare with last time',
     viewBake: 'Timeline and ingredients',
-    exportPdf: 'Export PDF',
     delete: 'Delete entry',
     deleted: 'Entry deleted',
     missingTitle: 'This entry is gone',

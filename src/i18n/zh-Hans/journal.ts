@@ -110,7 +110,6 @@ export const journal: Translation<'journal'> = {
     noNotes: '还没有笔记。点“编辑”写下它的味道。',
     comparePrevious: '与上一次对比',
     viewBake: '时间线与配料',
-    exportPdf: '导出 PDF',
     delete: '删除记录',
     deleted: '记录已删除',
     missingTitle: '找不到这条记录',

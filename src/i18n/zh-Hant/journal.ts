@@ -110,7 +110,6 @@ export const journal: Translation<'journal'> = {
     noNotes: '還沒有筆記。點「編輯」寫下它的味道。',
     comparePrevious: '與上一次比較',
     viewBake: '時間軸與材料',
-    exportPdf: '匯出 PDF',
     delete: '刪除紀錄',
     deleted: '紀錄已刪除',
     missingTitle: '找不到這筆紀錄',

@@ -18,6 +18,8 @@ interface StoredPhotoProps {
   contentFit?: ImageContentFit;
   /** Read by screen readers. Omit it inside a control that has its own label. */
   label?: string;
+  /** For a frame too small for the placeholder's text. */
+  isCompact?: boolean;
   /** Sets the frame's size. */
   style: StyleProp<ViewStyle>;
 }
@@ -28,6 +30,7 @@ export function StoredPhoto({
   variant = 'thumbnail',
   contentFit = 'cover',
   label,
+  isCompact = false,
   style,
 }: StoredPhotoProps): ReactNode {
   const { t } = useLocalization();
@@ -39,9 +42,11 @@ export function StoredPhoto({
     return (
       <View style={[styles.frame, style]}>
         <Icon icon={ImageOff} size={20} color="textMuted" />
-        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1}>
-          {t('journal.photos.missing')}
-        </Text>
+        {!isCompact && (
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1}>
+            {t('journal.photos.missing')}
+          </Text>
+        )}
       </View>
     );
   }

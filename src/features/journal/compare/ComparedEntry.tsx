@@ -39,14 +39,14 @@ export function ComparedEntry({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
               onPress={() => setViewedIndex(offset + 1)}
               style={styles.thumbnailCell}
             >
-              <StoredPhoto fileName={fileName} style={styles.thumbnail} />
+              <StoredPhoto fileName={fileName} isCompact style={styles.thumbnail} />
             </Touchable>
           ))}
         </Row>
       )}
       <View style={styles.spacer} />
       <Column accessible gap="none" style={styles.text}>
-        <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Text variant="button" numberOfLines={3} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Columns from 'lucide-react-native/icons/columns-2';
+import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -27,6 +28,7 @@ import { Text } from '@/ui/Text';
 
 import { openBake } from '../../bakes/bakeNavigation';
 import { DoughCheckHistory } from '../../dough-check/DoughCheckHistory';
+import { exportBakePdf } from '../../pdf/exportPdf';
 import { removeBakeLog } from '../bakeLogActions';
 import { openComparison, openLogBake } from '../journalNavigation';
 import { formatCondition } from '../journalText';
@@ -35,18 +37,22 @@ import { RatingControl } from '../RatingControl';
 import { PhotoGallery } from './PhotoGallery';
 
 const CONDITION_TILES = [
-  { field: 'hydrationPct', labelKey: 'common.formula.hydration' },
-  { field: 'roomTempC', labelKey: 'common.formula.room' },
-  { field: 'bulkMinutes', labelKey: 'journal.bulkTime' },
+  { field: 'hydrationPct', labelKey: 'common.formula.hydration', minWidth: 90 },
+  { field: 'roomTempC', labelKey: 'common.formula.room', minWidth: 90 },
+  { field: 'bulkMinutes', labelKey: 'journal.bulkTime', minWidth: 140 },
 ] as const;
 
 function ConditionTiles({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
   const localization = useLocalization();
-  const tiles = CONDITION_TILES.flatMap(({ field, labelKey }) => {
+  const tiles = CONDITION_TILES.flatMap(({ field, labelKey, minWidth }) => {
     const value = bakeLog[field];
     if (value === null) return [];
     const text = formatCondition(localization, field, value);
-    return [<StatTile key={field} label={localization.t(labelKey)} value={text} />];
+    return [
+      <Row key={field} align="stretch" style={{ flexGrow: 1, flexBasis: minWidth }}>
+        <StatTile label={localization.t(labelKey)} value={text} />
+      </Row>,
+    ];
   });
   if (tiles.length === 0) return null;
   return (
@@ -129,6 +135,11 @@ export function BakeLogScreen({ bakeLogId }: { bakeLogId: string }): ReactNode {
       title={bakeLog.title}
       overline={formatDate(bakeLog.bakedAt, 'date')}
       menuItems={[
+        {
+          title: t('pdf.export'),
+          icon: FileText,
+          onSelect: () => exportBakePdf(services, { bakeLogId }),
+        },
         {
           title: t('journal.detail.delete'),
           icon: Trash,

@@ -9,6 +9,7 @@ import { RATING_FIELDS } from '@/domain/journal/comparison';
 import { RECIPE_RANGES, type Appearance } from '@/domain/recipes/recipe';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
+import { spacing } from '@/theme/tokens';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -33,7 +34,7 @@ import { useBakeLogForm } from './useBakeLogForm';
 function Celebration({ appearance }: { appearance: Appearance }): ReactNode {
   const { t } = useLocalization();
   return (
-    <Card tone="highlight" style={{ zIndex: 1, paddingVertical: 8 }}>
+    <Card tone="highlight" style={{ zIndex: 1, paddingVertical: spacing.sm }}>
       <Row gap="md">
         <View>
           <BreadIllustration appearance={appearance} size={84} />

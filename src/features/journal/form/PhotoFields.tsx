@@ -84,7 +84,7 @@ export function PhotoFields({ form, editor }: PhotoFieldsProps): ReactNode {
             label={t('journal.photos.open', { number: index + 1 })}
             onPress={() => viewPhoto(index)}
           >
-            <StoredPhoto fileName={fileName} style={staticStyles.preview} />
+            <StoredPhoto fileName={fileName} isCompact style={staticStyles.preview} />
           </Touchable>
           <Column fills>
             <TextField

@@ -34,6 +34,7 @@ export function CrumbChart({ months, highlightedMonthStartAt }: CrumbChartProps)
       role="img"
       aria-label={t('journal.progress.chart', { months: descriptions.join('; ') })}
       align="flex-end"
+      style={styles.chart}
     >
       {months.map(({ monthStartAt, averageCrumb }) => {
         const height = ((averageCrumb ?? 0) / BAKE_LOG_RANGES.rating.max) * MAX_BAR_HEIGHT;
@@ -62,6 +63,8 @@ export function CrumbChart({ months, highlightedMonthStartAt }: CrumbChartProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Room for a full bar and both labels, so that the card keeps its height between pages.
+  chart: { minHeight: MAX_BAR_HEIGHT + 44 },
   bar: { borderRadius: 10, backgroundColor: colors.onFill, opacity: 0.42 },
   highlightedBar: { backgroundColor: colors.highlight, opacity: 1 },
 }));

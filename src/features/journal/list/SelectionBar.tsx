@@ -1,7 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/i18n/localization';
 import { createThemedStyles } from '@/theme/theme';
@@ -10,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useHardwareBack } from '@/ui/useHardwareBack';
 
 import { openComparison } from '../journalNavigation';
 
@@ -25,21 +24,11 @@ export function SelectionBar({ selectedIds, onClose }: SelectionBarProps): React
   const styles = useStyles();
   const [firstId, secondId] = selectedIds;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose);
 
   function compareSelection(): void {
     if (firstId === undefined || secondId === undefined) return;
     openComparison(firstId, secondId);
-    onClose();
   }
 
   return (
@@ -64,7 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderTopWidth: borderWidth.outline,
     borderColor: colors.outline,
-    backgroundColor: colors.surface,
   },
   prompt: { flex: 1 },
 }));
