@@ -1,4 +1,4 @@
-import { refreshReminders } from '@/features/reminders/reminderStore';
+import { requestReconciliation } from '@/features/reminders/reminderStore';
 import type { ReminderPermission } from '@/services/reminders';
 
 import type { PreviewServices } from '../devServices';
@@ -16,7 +16,7 @@ export function createReminderSection({ reminders, clock }: PreviewServices): De
     label,
     run() {
       reminders.permission = permission;
-      refreshReminders();
+      requestReconciliation();
     },
     isSelected: () => reminders.permission === permission,
   }));
@@ -32,7 +32,7 @@ export function createReminderSection({ reminders, clock }: PreviewServices): De
         label: 'Scheduling fails',
         run() {
           reminders.failure = reminders.failure ? null : new Error('Simulated scheduling failure');
-          refreshReminders();
+          requestReconciliation();
         },
         isSelected: () => reminders.failure !== null,
       },

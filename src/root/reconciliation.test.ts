@@ -9,7 +9,7 @@ import { cancelBake } from '@/domain/bakes/endStep';
 import { MINUTE_MS } from '@/domain/time';
 import { changeBake, delayBake } from '@/features/bakes/bakeActions';
 import { requestReminderPermissionOnce } from '@/features/reminders/reminderPermission';
-import { refreshReminders, useReminderStore } from '@/features/reminders/reminderStore';
+import { requestReconciliation, useReminderStore } from '@/features/reminders/reminderStore';
 import { sendTestReminder } from '@/features/reminders/sendTestReminder';
 import { getLocalization } from '@/i18n/localization';
 
@@ -226,7 +226,7 @@ describe('failure', () => {
     delayBake(services, 'bake-1');
     await waitForReconciliation();
     services.reminders.failure = null;
-    refreshReminders();
+    requestReconciliation();
     expect((await listPendingTimes(services)).at(-1)).toBe('09:30');
   });
 });

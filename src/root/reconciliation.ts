@@ -4,7 +4,9 @@ import { starters } from '@/db/tables/starters';
 import { applyReminderEvent } from '@/features/reminders/applyReminderEvent';
 import { createReminderReconciler } from '@/features/reminders/reminderReconciler';
 import { useReminderStore } from '@/features/reminders/reminderStore';
+import { createWidgetPublisher } from '@/features/widgets/widgetPublisher';
 import type { Services } from '@/services/services';
+import { useEntitlementStore } from '@/state/entitlementStore';
 import { useSettingsStore } from '@/state/settingsStore';
 
 const SOURCE_TABLES = [bakes, starters, feedings];
@@ -17,12 +19,13 @@ export function waitForReconciliation(): Promise<void> {
 }
 
 /**
- * Derives what the system shows outside the app from the database: at launch, on foreground and
- * after each change. Returns the unsubscriber.
+ * Derives the reminders, the widgets and the live countdown from the database: at launch, on
+ * foreground and after each change. Returns the unsubscriber.
  */
 export function startReconciliation(services: Services): () => void {
-  const { database, reminders, system } = services;
+  const { clock, database, reminders, system, widgets } = services;
   const reminderReconciler = createReminderReconciler(services);
+  const widgetPublisher = createWidgetPublisher(services);
   let revision = database.getRevision(SOURCE_TABLES);
   let isRunQueued = false;
   let isStopped = false;
@@ -35,6 +38,7 @@ export function startReconciliation(services: Services): () => void {
       isRunQueued = false;
       if (isStopped) return;
       await reminderReconciler.reconcile();
+      await widgetPublisher.publish();
     });
   }
 
@@ -50,10 +54,19 @@ export function startReconciliation(services: Services): () => void {
       if (revision !== previousRevision) requestRun();
     }),
     useSettingsStore.subscribe(requestRun),
+    useEntitlementStore.subscribe(requestRun),
     useReminderStore.subscribe((state, previousState) => {
-      if (state.refreshCount !== previousState.refreshCount) requestFullRun();
+      if (state.requestCount !== previousState.requestCount) requestFullRun();
     }),
     system.onForeground(requestFullRun),
+    // The Live Activity and the Android widget have no timeline of their own.
+    clock.subscribe(() => {
+      if (widgetPublisher.hasEntryEnded()) requestRun();
+    }),
+    widgets.onRefreshRequest(() => {
+      requestRun();
+      return waitForReconciliation();
+    }),
     reminders.onEvent((event) => {
       applyReminderEvent(services, event);
       // A delivery frees a slot under the pending limit.

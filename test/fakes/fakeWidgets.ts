@@ -1,5 +1,8 @@
-import type { Widgets } from '@/services/widgets';
+import { createPreviewWidgets } from '../../dev/services/previewWidgets';
 
-export function createFakeWidgets(): Widgets {
-  return {};
+export function createFakeWidgets() {
+  const widgets = createPreviewWidgets();
+  jest.spyOn(widgets, 'publish');
+  jest.spyOn(widgets, 'requestPin');
+  return widgets;
 }

@@ -10,7 +10,7 @@ import { Banner } from '@/ui/Banner';
 import { runAction } from '@/ui/overlay/toast';
 
 import { requestMissingPermission } from './reminderPermission';
-import { refreshReminders, useReminderStore } from './reminderStore';
+import { requestReconciliation, useReminderStore } from './reminderStore';
 
 const PROBLEM_STYLES = {
   denied: { icon: BellOff, tint: 'warning' },
@@ -37,7 +37,7 @@ export function ReminderBanner(): ReactNode {
   const problem = useReminderProblem();
   if (problem === null) return null;
   const resolveProblem =
-    problem === 'failed' ? refreshReminders : () => requestMissingPermission(services);
+    problem === 'failed' ? requestReconciliation : () => requestMissingPermission(services);
   return (
     <Banner
       {...PROBLEM_STYLES[problem]}

@@ -1,6 +1,5 @@
 import { listRunningBakes } from '@/db/bakeRepository';
 import { listRecentFeedings } from '@/db/feedingRepository';
-import { listActiveStarters } from '@/db/starterRepository';
 import type { Bake } from '@/domain/bakes/bake';
 import { listUpcomingEvents } from '@/domain/bakes/bakeEvents';
 import type { Feeding } from '@/domain/starters/feeding';
@@ -8,6 +7,7 @@ import type { Starter } from '@/domain/starters/starter';
 import { listUpcomingStarterEvents } from '@/domain/starters/starterEvents';
 import { getEventInstruction } from '@/features/bakes/stepInstructions';
 import { getEventTitle } from '@/features/bakes/stepTitles';
+import { listStarterEntries } from '@/features/starters/starterAccess';
 import type { Localization } from '@/i18n/localization';
 import type { Database } from '@/services/database';
 import type { ReminderDetails } from '@/services/reminders';
@@ -68,8 +68,11 @@ export function listReminders(
   const bakeReminders = listRunningBakes(database).flatMap((bake) =>
     listBakeReminders(localization, bake, since),
   );
-  const starterReminders = listActiveStarters(database).flatMap((starter) =>
-    listStarterReminders(localization, starter, listRecentFeedings(database, starter.id), since),
-  );
+  // A read-only starter can be neither fed nor have its reminders switched off.
+  const starterReminders = listStarterEntries(database)
+    .filter(({ access }) => access === 'writable')
+    .flatMap(({ starter }) =>
+      listStarterReminders(localization, starter, listRecentFeedings(database, starter.id), since),
+    );
   return [...bakeReminders, ...starterReminders].sort((first, second) => first.at - second.at);
 }

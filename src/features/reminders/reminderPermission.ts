@@ -6,7 +6,7 @@ import type { ReminderPermission } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import { getSettings } from '@/state/settingsStore';
 
-import { refreshReminders } from './reminderStore';
+import { requestReconciliation } from './reminderStore';
 
 const HAS_REQUESTED_KEY = { name: 'hasRequestedReminderPermission', schema: z.boolean() };
 
@@ -30,7 +30,7 @@ export async function requestMissingPermission(services: Services): Promise<void
     await services.reminders.requestPermission('notifications');
     savePermissionRequested(services.database);
   }
-  refreshReminders();
+  requestReconciliation();
 }
 
 /**

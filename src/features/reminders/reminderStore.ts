@@ -10,8 +10,8 @@ interface ReminderState {
   hasSchedulingFailed: boolean;
   /** The route of a tapped reminder, until the navigator has opened it. */
   pendingLink: string | null;
-  /** An increase starts a reconciliation that rewrites every reminder. */
-  refreshCount: number;
+  /** An increase starts a reconciliation that rewrites every reminder and widget. */
+  requestCount: number;
 }
 
 export const useReminderStore = create<ReminderState>(() => ({
@@ -19,9 +19,9 @@ export const useReminderStore = create<ReminderState>(() => ({
   hasUpcomingReminders: false,
   hasSchedulingFailed: false,
   pendingLink: null,
-  refreshCount: 0,
+  requestCount: 0,
 }));
 
-export function refreshReminders(): void {
-  useReminderStore.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
+export function requestReconciliation(): void {
+  useReminderStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
 }

@@ -83,11 +83,14 @@ function listEventTypes({ type, detail }: Event): ReminderEvent['type'][] {
   return Platform.OS === 'ios' ? [actionId, 'open'] : [actionId];
 }
 
+/** A tap on the Android countdown opens its link in the same way. It has no step. */
 function parseEvents(event: Event): ReminderEvent[] {
   const { notificationId, stepId, link } = event.detail.notification?.data ?? {};
-  if (typeof notificationId !== 'string' || typeof stepId !== 'string') return [];
-  if (typeof link !== 'string') return [];
-  return listEventTypes(event).map((type) => ({ type, notificationId, stepId, link }));
+  if (typeof notificationId !== 'string' || typeof link !== 'string') return [];
+  if (typeof stepId === 'string') {
+    return listEventTypes(event).map((type) => ({ type, notificationId, stepId, link }));
+  }
+  return event.type === EventType.PRESS ? [{ type: 'open', notificationId, stepId: '', link }] : [];
 }
 
 export function createDeviceReminders(): Reminders {

@@ -1,0 +1,87 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import {
+  AndroidConfig,
+  IOSConfig,
+  withDangerousMod,
+  withXcodeProject,
+  XML,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+import { widgets as en } from '../src/i18n/en/widgets';
+import { widgets as zhHans } from '../src/i18n/zh-Hans/widgets';
+import { widgets as zhHant } from '../src/i18n/zh-Hant/widgets';
+
+/** expo-widgets fixes this name. */
+export const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
+
+const TRANSLATIONS = [
+  { language: 'en', androidDirectory: 'values', gallery: en.gallery },
+  { language: 'zh-Hans', androidDirectory: 'values-b+zh+Hans', gallery: zhHans.gallery },
+  { language: 'zh-Hant', androidDirectory: 'values-b+zh+Hant', gallery: zhHant.gallery },
+];
+
+const GALLERY_KEYS = ['name', 'home', 'lockScreen'] as const;
+
+/** The part of the `xcode` package's project that this plugin uses. The package has no types. */
+interface XcodeProject {
+  buildPhase: (name: string, targetUuid: string) => string | undefined;
+  addBuildPhase: (files: string[], section: string, name: string, targetUuid: string) => unknown;
+}
+
+/** SwiftUI looks a gallery string up by its English text, in the extension's own bundle. */
+const withIosGalleryText: ConfigPlugin = (config) =>
+  withXcodeProject(config, async (iosConfig) => {
+    const project = iosConfig.modResults as XcodeProject;
+    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET_NAME);
+    if (!project.buildPhase('Resources', targetUuid)) {
+      project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+    }
+    for (const { language, gallery } of TRANSLATIONS) {
+      const groupName = `${IOS_TARGET_NAME}/${language}.lproj`;
+      const directory = path.join(iosConfig.modRequest.platformProjectRoot, groupName);
+      const lines = GALLERY_KEYS.map(
+        (key) => `${JSON.stringify(en.gallery[key])} = ${JSON.stringify(gallery[key])};\n`,
+      );
+      await mkdir(directory, { recursive: true });
+      await writeFile(path.join(directory, 'Localizable.strings'), lines.join(''));
+      IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
+      IOSConfig.XcodeUtils.addResourceFileToGroup({
+        project,
+        groupName,
+        targetUuid,
+        filepath: `${language}.lproj/Localizable.strings`,
+        isBuildFile: true,
+      });
+    }
+    return iosConfig;
+  });
+
+const withAndroidGalleryText: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (androidConfig) => {
+      const resourceRoot = path.join(
+        androidConfig.modRequest.platformProjectRoot,
+        'app/src/main/res',
+      );
+      const { buildResourceItem } = AndroidConfig.Resources;
+      for (const { androidDirectory, gallery } of TRANSLATIONS) {
+        const items = [
+          buildResourceItem({ name: 'widget_name', value: gallery.name }),
+          buildResourceItem({ name: 'widget_description', value: gallery.home }),
+        ];
+        await XML.writeXMLAsync({
+          path: path.join(resourceRoot, androidDirectory, 'widget_strings.xml'),
+          xml: { resources: { string: items } },
+        });
+      }
+      return androidConfig;
+    },
+  ]);
+
+/** Translates the widgets' names and descriptions in the system's widget gallery. */
+export const withWidgetGalleryText: ConfigPlugin = (config) =>
+  withAndroidGalleryText(withIosGalleryText(config));
