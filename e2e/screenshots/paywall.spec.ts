@@ -15,7 +15,7 @@ function definePaywallState(name: string, command: string, buttonKey?: string) {
 defineScreenshot('paywall-recipe-limit', {
   arrange: (page) => navigate(page, '/paywall?reason=recipes'),
 });
-defineScreenshot('paywall-dough-check', { path: '/paywall?reason=doughCheck', height: 1500 });
+defineScreenshot('paywall-dough-check', { path: '/paywall?reason=doughCheck', height: 1300 });
 defineScreenshot('paywall-unconfirmed', { path: '/paywall', scenario: 'pro-unconfirmed' });
 definePaywallState('loading', 'Store: unresponsive');
 definePaywallState('store-unavailable', 'Store: unavailable');

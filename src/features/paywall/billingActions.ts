@@ -1,7 +1,12 @@
 import { Platform } from 'react-native';
 
 import { getLocalization } from '@/i18n/localization';
-import type { BillingPackage, PurchaseOutcome, RestoreOutcome } from '@/services/billing';
+import type {
+  BillingPackage,
+  BillingPeriod,
+  PurchaseOutcome,
+  RestoreOutcome,
+} from '@/services/billing';
 import type { Services } from '@/services/services';
 import { recordEntitlement, refreshEntitlement } from '@/state/entitlementStore';
 import { runAction, showToast } from '@/ui/overlay/toast';
@@ -11,20 +16,25 @@ export type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 export type PackagesResult =
   { status: 'loaded'; packages: BillingPackage[] } | { status: 'offline' | 'unavailable' };
 
+// The paywall preselects the first package.
+const PERIOD_ORDER: BillingPeriod[] = ['yearly', 'monthly'];
+
 export function getStoreName(): string {
   return Platform.OS === 'android' ? 'Google Play' : 'App Store';
 }
 
-/** Lists the yearly package first. Never rejects. */
+/** Never rejects. */
 export async function loadPackages(services: Services): Promise<PackagesResult> {
   try {
     if (await services.network.isOffline()) return { status: 'offline' };
-    const packages = [...(await services.billing.getPackages())];
+    const packages = await services.billing.getPackages();
     if (packages.length === 0) return { status: 'unavailable' };
     // A subscriber whose cache expired offline must not be offered a second subscription.
     void refreshEntitlement(services);
-    packages.sort((first, second) => second.priceMicros - first.priceMicros);
-    return { status: 'loaded', packages };
+    return {
+      status: 'loaded',
+      packages: PERIOD_ORDER.flatMap((period) => packages.filter((item) => item.period === period)),
+    };
   } catch (error) {
     console.warn('Loading the store packages failed', error);
     return { status: 'unavailable' };

@@ -1,11 +1,11 @@
 export const legal = {
   privacy: {
-    title: 'Privacy',
+    title: 'Privacy policy',
     summary:
       'No account, no ads, no analytics. Your baking stays on your phone unless you send it.',
   },
   terms: {
-    title: 'Terms',
+    title: 'Terms of use',
     summary: 'Ovenward is free to use. Pro is optional, and what you save is always yours.',
   },
   sections: {

@@ -27,15 +27,17 @@ export const paywall = {
     none: {
       title: 'Give your baking room to rise',
       message:
-        'Free holds {{recipes}} recipes, {{bakeLogs}} journal entries and {{starters}} starter. Pro lifts every limit.',
+        'Free holds {{recipes}} recipes, {{bakeLogs}} journal entries and {{starters}}\u00a0starter. Pro lifts every limit.',
     },
     recipes: {
-      title: 'Your recipe box is full',
-      message: 'Free holds {{recipes}} recipes of your own. Go Pro, or delete one to make room.',
+      title: 'Room for every recipe',
+      message:
+        'Your {{recipes}} free recipes are in use. Go Pro to keep them all, or delete some to make room.',
     },
     bakeLogs: {
-      title: 'Your journal is full',
-      message: 'Free holds {{bakeLogs}} entries. Go Pro, or delete one to make room.',
+      title: 'Room for every loaf',
+      message:
+        'Your {{bakeLogs}} free journal entries are in use. Go Pro to keep writing, or delete some to make room.',
     },
     starters: {
       title: 'Room for another jar',
@@ -78,7 +80,7 @@ export const paywall = {
   },
   offline: {
     title: 'You’re offline',
-    message: 'Subscribing and restoring need a connection. Your bakes carry on without one.',
+    message: 'Connect to subscribe or restore. Your bakes carry on as usual.',
   },
   unavailable: {
     title: 'The store isn’t answering',
@@ -96,7 +98,7 @@ export const paywall = {
   },
   welcome: {
     title: 'Welcome to Pro',
-    message: 'Everything is unlocked. Thank you, and happy baking.',
+    message: 'It’s all unlocked. Happy baking.',
   },
   active: {
     title: 'You have Pro',
@@ -118,7 +120,7 @@ export const paywall = {
     open: 'See Ovenward Pro',
     restore: 'Restore purchase',
     included: 'See what’s included',
-    manageHint: 'Change or cancel in your {{store}} account',
+    manageHint: 'In your {{store}} account',
   },
   support: {
     title: 'Support',

@@ -33,11 +33,11 @@ export const paywall: Translation<'paywall'> = {
     },
     recipes: {
       title: '食谱盒装满了',
-      message: '免费版可保存 {{recipes}} 份自己的食谱。升级 Pro，或删除一份腾出位置。',
+      message: '免费版可保存 {{recipes}} 份自己的食谱。升级 Pro，或删除一些腾出位置。',
     },
     bakeLogs: {
       title: '日志写满了',
-      message: '免费版可保存 {{bakeLogs}} 篇日志。升级 Pro，或删除一篇腾出位置。',
+      message: '免费版可保存 {{bakeLogs}} 篇日志。升级 Pro，或删除一些腾出位置。',
     },
     starters: {
       title: '再养一罐吧',

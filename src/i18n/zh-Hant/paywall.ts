@@ -25,11 +25,11 @@ export const paywall: Translation<'paywall'> = {
     },
     recipes: {
       title: '食譜盒裝滿了',
-      message: '免費版可儲存 {{recipes}} 份自己的食譜。升級 Pro，或刪除一份騰出空間。',
+      message: '免費版可儲存 {{recipes}} 份自己的食譜。升級 Pro，或刪除一些騰出空間。',
     },
     bakeLogs: {
       title: '日誌寫滿了',
-      message: '免費版可儲存 {{bakeLogs}} 篇日誌。升級 Pro，或刪除一篇騰出空間。',
+      message: '免費版可儲存 {{bakeLogs}} 篇日誌。升級 Pro，或刪除一些騰出空間。',
     },
     starters: {
       title: '再養一罐吧',
