@@ -5,6 +5,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
 
 import { withBackupRules } from './plugins/withBackupRules';
+import { withoutUnusedPermissions } from './plugins/withoutUnusedPermissions';
 import { withReleaseSettings } from './plugins/withReleaseSettings';
 import { withReminders } from './plugins/withReminders';
 import { withWidgets } from './plugins/withWidgets';
@@ -56,5 +57,6 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     withReminders,
     withWidgets,
     withBackupRules,
+    withoutUnusedPermissions,
   ]);
 }
