@@ -26,7 +26,7 @@ export const starterScenarios: Record<string, Scenario> = {
   'several-starters': createScenario(
     {},
     {
-      starter: { id: 'sample-rye', name: 'Rye Cooder', flourType: 'wholeRye' },
+      starter: { id: 'sample-rye', name: 'Barnaby', flourType: 'wholeRye' },
       feedingCount: 12,
       hoursSinceFeeding: 31,
     },

@@ -13,6 +13,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { FeedingCycleCard } from './FeedingCycleCard';
 import { FeedButton, RecordPeakButton } from './feedings/FeedingButtons';
+import { PhaseGuide } from './PhaseGuide';
 import { ReadinessBadge } from './ReadinessBadge';
 import { openStarter } from './starterNavigation';
 import { StarterOverview } from './StarterOverview';
@@ -52,7 +53,7 @@ export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
         </Row>
       </Card>
       {status && <StarterWarnings warnings={status.warnings.slice(0, 1)} />}
-      {status && <FeedingCycleCard status={status} now={now} />}
+      {status ? <FeedingCycleCard status={status} now={now} /> : <PhaseGuide />}
     </>
   );
 }

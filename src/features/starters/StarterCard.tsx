@@ -56,7 +56,9 @@ function InlineScore({ health }: { health: HealthScore }): ReactNode {
 export function StarterCard({ starter, access }: StarterEntry): ReactNode {
   const localization = useLocalization();
   const { status, now } = useStarterStatus(starter.id);
-  const [warning] = status?.warnings ?? [];
+  const isOverdue = status?.phase === 'feedingOverdue';
+  // The phase line already says that a feeding is overdue.
+  const warning = status?.warnings.find((candidate) => candidate !== 'feedingOverdue');
   const isWritable = access === 'writable';
   return (
     <Card style={styles.card}>
@@ -67,20 +69,24 @@ export function StarterCard({ starter, access }: StarterEntry): ReactNode {
       >
         <JarTile phase={status?.phase ?? 'unfed'} />
         <Column gap="none" fills>
-          <Row wraps style={styles.wrappingRow}>
-            <Text variant="heading" numberOfLines={2}>
-              {starter.name}
-            </Text>
+          <Text variant="heading" numberOfLines={2}>
+            {starter.name}
+          </Text>
+          <Text
+            variant="caption"
+            isBold={isOverdue}
+            color={isOverdue ? 'primaryText' : 'textMuted'}
+          >
+            {formatPhaseSummary(localization, status, now)}
+          </Text>
+          <Row wraps style={styles.scoreRow}>
+            {status && <InlineScore health={status.health} />}
             {isWritable ? (
               <ReadinessBadge isReady={status?.isReady ?? false} />
             ) : (
               <Badge label={localization.t('starters.badge.readOnly')} tint="premium" icon={Lock} />
             )}
           </Row>
-          <Text variant="caption" color="textMuted">
-            {formatPhaseSummary(localization, status, now)}
-          </Text>
-          {status && <InlineScore health={status.health} />}
           {warning && (
             <Row gap="xs">
               <Icon icon={TriangleAlert} size={14} color="primaryText" />
@@ -92,11 +98,7 @@ export function StarterCard({ starter, access }: StarterEntry): ReactNode {
         </Column>
       </Touchable>
       {isWritable && (
-        <FeedButton
-          starter={starter}
-          variant={status?.phase === 'feedingOverdue' ? 'highlight' : 'outlined'}
-          isCompact
-        />
+        <FeedButton starter={starter} variant={isOverdue ? 'highlight' : 'outlined'} isCompact />
       )}
     </Card>
   );
@@ -113,5 +115,5 @@ const styles = StyleSheet.create({
   },
   link: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
   tile: { width: 60, height: 76 },
-  wrappingRow: { rowGap: 0 },
+  scoreRow: { rowGap: 0, marginVertical: 2 },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
@@ -83,5 +84,8 @@ function StarterDetail(entry: StarterEntry): ReactNode {
 
 export function StarterScreen({ starterId }: { starterId: string }): ReactNode {
   const entry = useStarterEntries().find(({ starter }) => starter.id === starterId);
-  return entry ? <StarterDetail {...entry} /> : <MissingStarterScreen />;
+  const isFocused = useIsFocused();
+  if (entry) return <StarterDetail {...entry} />;
+  // After a deletion the screen is still mounted while it slides away.
+  return isFocused ? <MissingStarterScreen /> : null;
 }

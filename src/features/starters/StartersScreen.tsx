@@ -13,6 +13,7 @@ import { TabHeader, TabScreen } from '@/ui/screen/TabScreen';
 import { Section } from '@/ui/Section';
 
 import { FeaturedStarter } from './FeaturedStarter';
+import { PhaseGuide } from './PhaseGuide';
 import { useStarterEntries } from './starterAccess';
 import { beginAddingStarter } from './starterActions';
 import { StarterCard } from './StarterCard';
@@ -70,6 +71,7 @@ export function StartersScreen(): ReactNode {
             primaryAction={{ label: t('starters.list.addStarter'), onPress: beginAdding }}
           />
         )}
+        {entries.length === 0 && <PhaseGuide />}
         {otherEntries.length > 0 && (
           <Section title={t('starters.list.others')}>
             {otherEntries.map((entry) => (

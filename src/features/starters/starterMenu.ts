@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { exportStarterPdf } from '@/features/pdf/exportPdf';
 import type { Localization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import type { MenuItem } from '@/ui/overlay/prompts';
@@ -30,6 +32,11 @@ export function listStarterMenuItems(
       title: t('starters.manage.planBake'),
       icon: CalendarClock,
       onSelect: () => router.navigate({ pathname: '/plan', params: { starterId: starter.id } }),
+    },
+    {
+      title: t('pdf.export'),
+      icon: FileText,
+      onSelect: () => exportStarterPdf(services, starter.id),
     },
     { title: t('starters.score.helpTitle'), icon: Info, onSelect: showScoreHelp },
     access !== 'archived' && {

@@ -21,6 +21,12 @@ export const starters = {
     feedingOverdue: 'Hungry',
     refrigerated: 'In the fridge',
   },
+  guide: {
+    title: 'A day in the jar',
+    rising: 'Give it time',
+    atPeak: 'Bake now',
+    feedingOverdue: 'Feed it',
+  },
   phaseSummary: '{{phase}} · fed {{timeAgo}}',
   readiness: {
     unfed: 'Log a first feeding',
@@ -129,7 +135,7 @@ export const starters = {
   peak: {
     action: 'Peaked now',
     title: 'How high did it rise?',
-    message: 'It peaked in {{duration}}. Twice its height at feeding is 2×.',
+    message: 'It peaked in {{duration}}. If it doubled, that’s 2×.',
     skip: 'I didn’t measure',
     logged: 'Peak logged at {{duration}}',
   },
@@ -154,7 +160,7 @@ export const starters = {
     archiveHint: 'Keeps its history and stops reminders',
     archived: '{{name}} archived',
     archivedTitle: 'Archived',
-    archivedMessage: 'Its history is safe. Restore it to start feeding again.',
+    archivedMessage: 'Its history is safe. Restore it any time.',
     restore: 'Restore',
     restored: '{{name}} restored',
     delete: 'Delete starter',

@@ -21,6 +21,12 @@ export const starters: Translation<'starters'> = {
     feedingOverdue: '饿了',
     refrigerated: '冷藏中',
   },
+  guide: {
+    title: '酵种的一天',
+    rising: '再等一等',
+    atPeak: '可以开工',
+    feedingOverdue: '该喂养了',
+  },
   phaseSummary: '{{phase}} · {{timeAgo}}喂养',
   readiness: {
     unfed: '记录第一次喂养',

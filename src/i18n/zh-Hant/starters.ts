@@ -21,6 +21,12 @@ export const starters: Translation<'starters'> = {
     feedingOverdue: '餓了',
     refrigerated: '冷藏中',
   },
+  guide: {
+    title: '酵種的一天',
+    rising: '再等一下',
+    atPeak: '可以開工',
+    feedingOverdue: '該餵養了',
+  },
   phaseSummary: '{{phase}} · {{timeAgo}}餵養',
   readiness: {
     unfed: '記錄第一次餵養',

@@ -47,8 +47,8 @@ const FACES: Record<JarPhase, ReactNode> = {
   ),
   pastPeak: (
     <>
-      <Path d="M45 0h6a3 3.4 0 0 1-6 0zM69 0h6a3 3.4 0 0 1-6 0z" fill={INK} />
-      <Path d="M43 -1h10M67 -1h10M56 9h8" {...INK_LINE} strokeWidth={2.6} />
+      {OPEN_EYES}
+      <Path d="M54 9q3-2 6 0t6 0" {...INK_LINE} strokeWidth={2.6} />
     </>
   ),
   feedingOverdue: (

@@ -29,7 +29,7 @@ interface FeedingRowProps {
 
 function useFeedingSummary(feeding: Feeding, now: number): { label: string; content: ReactNode } {
   const localization = useLocalization();
-  const { t, formatDayTime, formatDuration, formatQuantity } = localization;
+  const { t, formatDayTime, formatDuration, formatQuantity, formatTimeAgo } = localization;
   const { riseRatio, hoursToPeak, note } = feeding;
   const time = formatDayTime(feeding.fedAt, now);
   const conditions = formatFeedingConditions(localization, feeding);
@@ -44,7 +44,11 @@ function useFeedingSummary(feeding: Feeding, now: number): { label: string; cont
       <Column gap="none">
         <Row justify="space-between" wraps>
           <Text isBold>{time}</Text>
-          {rise !== null && <Badge label={rise} tint="positive" />}
+          {rise === null ? (
+            <Badge label={formatTimeAgo(feeding.fedAt, now)} />
+          ) : (
+            <Badge label={rise} tint="positive" />
+          )}
         </Row>
         <Row justify="space-between" wraps style={{ rowGap: 0 }}>
           {[conditions, peak].filter(Boolean).map((detail) => (
@@ -84,7 +88,6 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
   return (
     <ReanimatedSwipeable
       ref={swipeable}
-      testID={`feeding-swipe-${feeding.id}`}
       overshootRight={false}
       onSwipeableWillOpen={requestDeletion}
       renderRightActions={() => (
