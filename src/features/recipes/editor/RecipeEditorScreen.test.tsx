@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { countUserRecipes, findUserRecipe, restoreRecipe } from '@/db/recipeRepository';
-import { updateSettings } from '@/state/settingsStore';
+import { updateSettings } from '@/db/settingsRepository';
 import { addRecipes, buildRecipe } from '@test/fixtures/recipes';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices, TEST_NOW } from '@test/testServices';
