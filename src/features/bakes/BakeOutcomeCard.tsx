@@ -40,7 +40,7 @@ export function BakeOutcomeCard({ bake, now }: { bake: Bake; now: number }): Rea
       />
       <Row align="stretch" wraps>
         {bulkMinutes !== null && (
-          <StatTile label={t('bakes.finished.bulk')} value={formatDuration(bulkMinutes)} />
+          <StatTile label={t('bakes.shortStep.bulk')} value={formatDuration(bulkMinutes)} />
         )}
         <StatTile
           label={t('common.formula.room')}

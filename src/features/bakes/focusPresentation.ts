@@ -40,10 +40,11 @@ function isFoldEvent(event: BakeEvent): boolean {
 }
 
 function getShortEventTitle(localization: Localization, bake: Bake, event: BakeEvent): string {
-  if (isFoldEvent(event)) return localization.t('bakes.event.fold');
-  return event.type === 'stepStart'
-    ? getStepTitle(localization, bake, event.step)
-    : getEventTitle(localization, bake, event);
+  if (event.type !== 'stepStart') return getEventTitle(localization, bake, event);
+  const { kind } = event.step;
+  return localization.t(
+    kind === 'bulk' || kind === 'fold' ? `bakes.shortStep.${kind}` : `bakes.step.${kind}`,
+  );
 }
 
 /** The next `eventCount` events, with at most one fold: "Fold 3:40 PM · Shape 7:10 PM". */
@@ -53,14 +54,15 @@ export function formatNextEvents(
   now: number,
   eventCount: number,
 ): string {
-  const { formatTime, formatDayTime } = localization;
+  const { formatTime, formatWeekdayTime } = localization;
   const events = listNextEvents(focus);
   const firstFold = events.find(isFoldEvent);
   return events
     .filter((event) => !isFoldEvent(event) || event === firstFold)
     .slice(0, eventCount)
-    .map((event) => {
-      const time = isSameDay(event.at, now) ? formatTime(event.at) : formatDayTime(event.at, now);
+    .map((event, index, shownEvents) => {
+      const isNewDay = !isSameDay(event.at, shownEvents[index - 1]?.at ?? now);
+      const time = isNewDay ? formatWeekdayTime(event.at) : formatTime(event.at);
       return `${getShortEventTitle(localization, focus.bake, event)} ${time}`;
     })
     .join(' · ');

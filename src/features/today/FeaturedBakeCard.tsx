@@ -29,7 +29,7 @@ export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number
   const isNarrow = useIsNarrow();
   const { t } = localization;
   const hasInstruction = isTaskDue(focus) || focus.event.type === 'feeding';
-  const nextEvents = formatNextEvents(localization, focus, now, isTaskDue(focus) ? 1 : 2);
+  const nextEvents = formatNextEvents(localization, focus, now, hasInstruction || isNarrow ? 1 : 2);
   return (
     <Card tone={getFocusTone(focus)}>
       <BakeLink focus={focus} now={now}>

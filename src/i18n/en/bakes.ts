@@ -10,9 +10,9 @@ export const bakes = {
     preheat: 'Preheat',
     bake: 'Bake',
   },
+  shortStep: { bulk: 'Bulk', fold: 'Fold' },
   event: {
     feeding: 'Feed the starter',
-    fold: 'Fold',
     bulk: 'Add the starter',
     retard: 'Into the fridge',
     preheat: 'Preheat to {{temperature}}',
@@ -182,7 +182,6 @@ export const bakes = {
   finished: {
     title: 'Fresh bread!',
     message: 'Out of the oven · {{time}}',
-    bulk: 'Bulk',
   },
   cancelled: {
     title: 'This bake was cancelled',

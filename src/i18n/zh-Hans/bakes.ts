@@ -12,9 +12,9 @@ export const bakes: Translation<'bakes'> = {
     preheat: '预热',
     bake: '烘烤',
   },
+  shortStep: { bulk: '主发酵', fold: '折叠' },
   event: {
     feeding: '喂养酵种',
-    fold: '折叠',
     bulk: '加入酵种',
     retard: '放入冰箱',
     preheat: '预热至 {{temperature}}',
@@ -180,7 +180,7 @@ export const bakes: Translation<'bakes'> = {
     ready: '出炉',
     confirm: '重新计时',
   },
-  finished: { title: '面包出炉啦！', message: '{{time}} 出炉', bulk: '主发酵' },
+  finished: { title: '面包出炉啦！', message: '{{time}} 出炉' },
   cancelled: { title: '这次烘焙已取消', message: '提醒已关闭，步骤仍留在这里供参考。' },
   missing: { title: '找不到这次烘焙', message: '链接可能已过期，或来自另一部手机。' },
 };

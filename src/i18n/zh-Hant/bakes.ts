@@ -12,9 +12,9 @@ export const bakes: Translation<'bakes'> = {
     preheat: '預熱',
     bake: '烘烤',
   },
+  shortStep: { bulk: '基礎發酵', fold: '翻麵' },
   event: {
     feeding: '餵養酵種',
-    fold: '翻麵',
     bulk: '加入酵種',
     retard: '放進冰箱',
     preheat: '預熱至 {{temperature}}',
@@ -180,7 +180,7 @@ export const bakes: Translation<'bakes'> = {
     ready: '出爐',
     confirm: '重新計時',
   },
-  finished: { title: '麵包出爐囉！', message: '{{time}} 出爐', bulk: '基礎發酵' },
+  finished: { title: '麵包出爐囉！', message: '{{time}} 出爐' },
   cancelled: { title: '這次烘焙已取消', message: '提醒已關閉，步驟仍留在這裡供你參考。' },
   missing: { title: '找不到這次烘焙', message: '連結可能已失效，或來自另一支手機。' },
 };
