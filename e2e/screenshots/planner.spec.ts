@@ -28,7 +28,7 @@ defineScreenshot('plan-finish', {
 defineScreenshot('plan-conflict', {
   path: '/plan',
   scenario: 'away-on-weekdays',
-  now: '2027-01-10T19:30',
+  now: '2027-01-09T19:30',
   arrange: waitForAlternatives,
 });
 
@@ -40,6 +40,14 @@ defineScreenshot('plan-unreachable', {
   },
 });
 
+defineScreenshot('plan-nearest', {
+  path: '/plan',
+  async arrange(page, t) {
+    await chooseFinishTime(page, t, '2027-01-11T07:30');
+    await waitForAlternatives(page, t);
+  },
+});
+
 defineScreenshot('plan-recipes', {
   path: '/plan',
   arrange: (page, t) => press(page, new RegExp(t('planner.recipe.defaultTitle'))),
@@ -47,7 +55,7 @@ defineScreenshot('plan-recipes', {
 
 defineScreenshot('plan-loaves', {
   path: '/plan',
-  arrange: (page, t) => press(page, t('planner.loaves.title')),
+  arrange: (page, t) => press(page, new RegExp(`^${t('planner.loaves.title')}`)),
 });
 
 defineScreenshot('plan-pace', {
@@ -61,9 +69,9 @@ defineScreenshot('plan-hours', { path: '/availability', scenario: 'away-on-weekd
 defineScreenshot('plan-long-again', {
   path: '/plan?bakeLogId=pace-log-0',
   scenario: 'slow-bakes,starter-at-peak',
-  height: 2700,
+  height: 3100,
   async arrange(page, t) {
-    await chooseFinishTime(page, t, '2027-01-11T07:30');
+    await chooseFinishTime(page, t, '2027-01-11T08:30');
     await press(page, t('planner.feeding.title'), 'switch');
     await page.waitForTimeout(1000);
   },
@@ -73,7 +81,7 @@ defineScreenshot('plan-long-notes', {
   path: '/plan',
   scenario: 'starter-neglected',
   now: '2027-01-09T19:30',
-  height: 2900,
+  height: 3100,
   async arrange(page, t) {
     await fillField(page, t('common.formula.room'), '90');
     await fillField(page, t('common.formula.retard'), '0');

@@ -32,14 +32,14 @@ export function listTasks(steps: readonly ScheduledStep[]): Task[] {
   return tasks;
 }
 
-/** The tasks that overlap one of `periods`. A task that has ended by `now` is not a conflict. */
+/** The tasks that overlap one of `periods`. A task that has ended by `fromAt` is not a conflict. */
 export function listConflicts(
   steps: readonly ScheduledStep[],
   periods: readonly UnavailablePeriod[],
-  now: number,
+  fromAt: number,
 ): Conflict[] {
   return listTasks(steps).flatMap((task) => {
     const period = periods.find((candidate) => areRangesOverlapping(task, candidate));
-    return period && task.endAt > now ? [{ task, period }] : [];
+    return period && task.endAt > fromAt ? [{ task, period }] : [];
   });
 }

@@ -116,7 +116,8 @@ export function resolvePlan(values: PlanValues, context: PlanContext): Plan {
     bakePlan,
     preview: previewBake(bakePlan),
     periods,
-    conflicts: listConflicts(steps, periods, now),
+    // Only a backdated start has tasks that are already over.
+    conflicts: listConflicts(steps, periods, scheduleAnchor === 'start' ? now : range.startAt),
     starterOption: option ?? null,
     starterStatus,
     feedingPlan,

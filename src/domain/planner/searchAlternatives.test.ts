@@ -6,7 +6,7 @@ import {
   WORK_INTERVAL,
 } from '@test/fixtures/plans';
 
-import { findFasterPlan, searchAlternatives } from './searchAlternatives';
+import { findFasterPlan, findNearestPlan, searchAlternatives } from './searchAlternatives';
 
 describe('searchAlternatives', () => {
   const eveningStart = { input: { roomTempC: 21 }, anchorAt: getSaturdayAt('19:30') };
@@ -104,6 +104,26 @@ describe('findFasterPlan', () => {
   test('returns null when no dough is fast enough', () => {
     expect(
       findFasterPlan(buildFinishRequest(getSaturdayAt('15:00'), getSaturdayAt('13:10'))),
+    ).toBeNull();
+  });
+});
+
+describe('findNearestPlan', () => {
+  test('moves a finish whose preheat falls in sleep hours to the first possible time', () => {
+    const request = buildPlanRequest({
+      scheduleAnchor: 'finish',
+      anchorAt: Date.parse('2027-01-11T07:30'),
+    });
+    expect(findNearestPlan(request)).toMatchObject({
+      endAt: Date.parse('2027-01-11T08:30'),
+      starterPct: 20,
+      retardHours: 12,
+    });
+  });
+
+  test('returns null when the intervals cover the whole day', () => {
+    expect(
+      findNearestPlan(buildPlanRequest({ unavailableIntervals: [ALL_DAY_INTERVAL] })),
     ).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { calculateSchedule, calculateTotalMinutes } from '../schedule/schedule';
+import { calculateSchedule } from '../schedule/schedule';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { listUnavailablePeriods, type TimeRange } from './availability';
 import { listTasks } from './conflicts';
@@ -6,23 +6,27 @@ import { calculatePlanRange, getEarliestStartAt, type PlanRequest } from './plan
 import { PROPOSED_PROOF_MINUTES } from './proofProposal';
 
 export interface Alternative extends TimeRange {
+  /** `startAt` or `endAt`, whichever the request is anchored to. */
+  anchorAt: number;
   starterPct: number;
   retardHours: number;
   proofMinutes: number;
 }
 
+/** Each list is ordered by distance from the baker's own value. */
 interface Grid {
   starterPcts: number[];
   retardHours: number[];
   /** Offsets from `anchorAt`. */
   anchorOffsetsMs: number[];
-  /** Under the finish anchor the start follows the other values, and this limits it. */
-  maxStartChangeMs: number;
+  /** Under the finish anchor, the start moves even at an offset of 0. */
+  isStartFixed: boolean;
 }
 
 /** Longer than any plan: 14 h of bulk, 48 h of retard and 12 h of other steps. */
 const MAX_PLAN_MS = 74 * HOUR_MS;
 const MAX_START_OFFSET_MS = 12 * HOUR_MS;
+const MAX_FALLBACK_OFFSET_MS = 36 * HOUR_MS;
 
 function listSequence(first: number, last: number, step: number): number[] {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
@@ -35,14 +39,17 @@ function sortByDistance(values: number[], ownValue: number): number[] {
   );
 }
 
+function listOffsets(maxOffsetMs: number): number[] {
+  return sortByDistance(listSequence(-maxOffsetMs, maxOffsetMs, 30 * MINUTE_MS), 0);
+}
+
 function createGrid({ input, scheduleAnchor }: PlanRequest): Grid {
-  const startOffsetsMs = listSequence(-MAX_START_OFFSET_MS, MAX_START_OFFSET_MS, 30 * MINUTE_MS);
   return {
     starterPcts: sortByDistance(listSequence(5, 30, 5), input.starterPct),
     retardHours:
       input.retardHours === 0 ? [0] : sortByDistance(listSequence(8, 36, 0.5), input.retardHours),
-    anchorOffsetsMs: scheduleAnchor === 'start' ? sortByDistance(startOffsetsMs, 0) : [0],
-    maxStartChangeMs: Infinity,
+    anchorOffsetsMs: scheduleAnchor === 'start' ? listOffsets(MAX_START_OFFSET_MS) : [0],
+    isStartFixed: false,
   };
 }
 
@@ -57,46 +64,52 @@ function hasConflict(tasks: TimeRange[], startAt: number, periods: TimeRange[]):
   return false;
 }
 
+/** The periods that any plan on `grid` can overlap. */
+function listGridPeriods(request: PlanRequest, grid: Grid): TimeRange[] {
+  const { scheduleAnchor, anchorAt, unavailableIntervals } = request;
+  const marginMs = Math.max(...grid.anchorOffsetsMs) + MINUTE_MS;
+  return listUnavailablePeriods(unavailableIntervals, {
+    startAt: anchorAt - marginMs - (scheduleAnchor === 'finish' ? MAX_PLAN_MS : 0),
+    endAt: anchorAt + marginMs + (scheduleAnchor === 'start' ? MAX_PLAN_MS : 0),
+  });
+}
+
 /**
- * The conflict-free plan on `grid` with the smallest change in starter, then in start time, then in
- * retard.
+ * The conflict-free plan on `grid` with the smallest change in starter, then in the anchor time,
+ * then in start time, then in retard.
  */
 function findBestPlan(request: PlanRequest, grid: Grid): Alternative | null {
   const { input: ownInput, scheduleAnchor, anchorAt } = request;
   const ownStartAt = calculatePlanRange(request).startAt;
   const earliestStartAt = getEarliestStartAt(request.now);
-  const periods = listUnavailablePeriods(request.unavailableIntervals, {
-    startAt: anchorAt - (scheduleAnchor === 'start' ? MAX_START_OFFSET_MS : MAX_PLAN_MS),
-    endAt: anchorAt + (scheduleAnchor === 'start' ? MAX_START_OFFSET_MS + MAX_PLAN_MS : MINUTE_MS),
-  });
+  const periods = listGridPeriods(request, grid);
   const getStarterChange = (pct: number): number => Math.abs(pct - ownInput.starterPct);
-  const getStartChange = (startAt: number): number => Math.abs(startAt - ownStartAt);
-  const getRetardChange = (hours: number): number => Math.abs(hours - ownInput.retardHours);
+  // Excludes the part that follows from moving the anchor.
+  const getStartChange = (plan: Alternative): number =>
+    Math.abs(plan.startAt - ownStartAt - (plan.anchorAt - anchorAt));
   const comparePlans = (left: Alternative, right: Alternative): number =>
     getStarterChange(left.starterPct) - getStarterChange(right.starterPct) ||
-    getStartChange(left.startAt) - getStartChange(right.startAt) ||
-    getRetardChange(left.retardHours) - getRetardChange(right.retardHours);
+    Math.abs(left.anchorAt - anchorAt) - Math.abs(right.anchorAt - anchorAt) ||
+    getStartChange(left) - getStartChange(right) ||
+    Math.abs(left.retardHours - ownInput.retardHours) -
+      Math.abs(right.retardHours - ownInput.retardHours);
 
   let bestPlan: Alternative | null = null;
   for (const starterPct of grid.starterPcts) {
-    // The starter ranks first and is sorted by distance, so no later value can win.
     if (bestPlan && getStarterChange(starterPct) > getStarterChange(bestPlan.starterPct)) break;
     for (const retardHours of grid.retardHours) {
       const input = { ...ownInput, starterPct, retardHours };
+      const range = calculatePlanRange({ input, scheduleAnchor, anchorAt });
+      if (grid.isStartFixed && range.startAt !== ownStartAt) continue;
       const tasks = listTasks(calculateSchedule(input, 0));
-      const baseStartAt = calculatePlanRange({ input, scheduleAnchor, anchorAt }).startAt;
-      const maxStartChangeMs = bestPlan ? getStartChange(bestPlan.startAt) : grid.maxStartChangeMs;
-      // The offsets are sorted by distance, so the first one that fits is the best.
-      const offsetMs = grid.anchorOffsetsMs.find((candidateMs) => {
-        const startAt = baseStartAt + candidateMs;
-        const isAllowed = startAt >= earliestStartAt && getStartChange(startAt) <= maxStartChangeMs;
-        return isAllowed && !hasConflict(tasks, startAt, periods);
-      });
-      if (offsetMs === undefined) continue;
-      const startAt = baseStartAt + offsetMs;
-      const endAt = startAt + calculateTotalMinutes(input) * MINUTE_MS;
-      const plan = { startAt, endAt, starterPct, retardHours, proofMinutes: input.proofMinutes };
-      if (!bestPlan || comparePlans(plan, bestPlan) < 0) bestPlan = plan;
+      for (const offsetMs of grid.anchorOffsetsMs) {
+        if (bestPlan && Math.abs(offsetMs) > Math.abs(bestPlan.anchorAt - anchorAt)) break;
+        const startAt = range.startAt + offsetMs;
+        if (startAt < earliestStartAt || hasConflict(tasks, startAt, periods)) continue;
+        const times = { startAt, endAt: range.endAt + offsetMs, anchorAt: anchorAt + offsetMs };
+        const plan = { ...times, starterPct, retardHours, proofMinutes: input.proofMinutes };
+        if (!bestPlan || comparePlans(plan, bestPlan) < 0) bestPlan = plan;
+      }
     }
   }
   return bestPlan;
@@ -120,7 +133,7 @@ export function searchAlternatives(request: PlanRequest): Alternative[] {
   if (!bestOverall) return [];
   const plans = [
     bestOverall,
-    findBestPlan(request, { ...grid, anchorOffsetsMs: [0], maxStartChangeMs: 0 }),
+    findBestPlan(request, { ...grid, anchorOffsetsMs: [0], isStartFixed: true }),
     findBestPlan(request, { ...grid, retardHours: [request.input.retardHours] }),
   ].filter((plan) => plan !== null);
   return plans.filter(
@@ -139,4 +152,10 @@ export function findFasterPlan(request: PlanRequest): Alternative | null {
     findBestPlan(request, createGrid(request)) ??
     findBestPlan(sameDayRequest, createGrid(sameDayRequest))
   );
+}
+
+/** The best conflict-free plan when the start or the finish may move by up to 36 h. */
+export function findNearestPlan(request: PlanRequest): Alternative | null {
+  const anchorOffsetsMs = listOffsets(MAX_FALLBACK_OFFSET_MS);
+  return findBestPlan(request, { ...createGrid(request), anchorOffsetsMs });
 }

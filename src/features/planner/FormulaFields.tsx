@@ -1,17 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { ROOM_TEMP_RANGE_C } from '@/domain/bakes/bake';
 import type { PlanValues } from '@/domain/planner/planValues';
-import { DOUGH_TEMP_RANGE_C } from '@/domain/planner/waterTemperature';
 import { RECIPE_RANGES } from '@/domain/recipes/recipe';
 import { useLocalization } from '@/i18n/localization';
-import { NumberField } from '@/ui/form/NumberField';
 import { StepperField, StepperGrid } from '@/ui/form/StepperField';
-import { Icon } from '@/ui/Icon';
-import { ListCard, ListRow } from '@/ui/ListRow';
 
 const FIELDS = {
   roomTempC: { label: 'room', quantity: 'temperature', step: 1 },
@@ -72,40 +66,14 @@ export function MainFields({ control, values }: FieldGroupProps): ReactNode {
   );
 }
 
-/** Opens once and stays open, so that an invalid value is never hidden. */
 export function AdvancedFields({ control, values }: FieldGroupProps): ReactNode {
-  const { t } = useLocalization();
-  const [isOpen, setIsOpen] = useState(false);
-  if (!isOpen) {
-    return (
-      <ListCard>
-        <ListRow
-          icon={SlidersHorizontal}
-          title={t('planner.more.title')}
-          subtitle={t('planner.more.hint')}
-          accessory={<Icon icon={ChevronDown} color="textMuted" />}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListCard>
-    );
-  }
   return (
-    <>
-      <StepperGrid>
-        <FormulaField control={control} name="autolyseMinutes" />
-        <FormulaField control={control} name="foldSets" />
-        <FormulaField control={control} name="bakeMinutes" />
-        <FormulaField control={control} name="ovenTempC" />
-        {!isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
-      </StepperGrid>
-      <NumberField
-        control={control}
-        name="doughTempC"
-        label={t('planner.ingredients.doughTemperature')}
-        placeholder={t('planner.ingredients.roomTemperature')}
-        quantity="temperature"
-        range={DOUGH_TEMP_RANGE_C}
-      />
-    </>
+    <StepperGrid>
+      <FormulaField control={control} name="autolyseMinutes" />
+      <FormulaField control={control} name="foldSets" />
+      <FormulaField control={control} name="bakeMinutes" />
+      <FormulaField control={control} name="ovenTempC" />
+      {!isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
+    </StepperGrid>
   );
 }

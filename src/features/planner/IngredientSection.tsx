@@ -1,37 +1,30 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 
-import { calculateWaterTemperature } from '@/domain/planner/waterTemperature';
-import type { RecipeContent } from '@/domain/recipes/recipe';
+import type { PlanValues } from '@/domain/planner/planValues';
+import type { Plan } from '@/domain/planner/resolvePlan';
+import { calculateWaterTemperature, DOUGH_TEMP_RANGE_C } from '@/domain/planner/waterTemperature';
 import { useLocalization } from '@/i18n/localization';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
+import { NumberField } from '@/ui/form/NumberField';
 import { IngredientList } from '@/ui/IngredientList';
-import { showDialog } from '@/ui/overlay/dialog';
-import { runAction } from '@/ui/overlay/toast';
 import { Section } from '@/ui/Section';
 
-import { LoafScalingForm } from './LoafScalingForm';
-import type { PlanSectionProps } from './planSection';
+interface IngredientSectionProps {
+  control: Control<PlanValues>;
+  plan: Plan;
+  values: PlanValues;
+}
 
-export function IngredientSection({ plan, values, updateValues }: PlanSectionProps): ReactNode {
+export function IngredientSection({ control, plan, values }: IngredientSectionProps): ReactNode {
   const { t, formatQuantity } = useLocalization();
-  const { recipe } = plan.bakePlan;
   const doughTempC = values.doughTempC ?? values.roomTempC;
   const { waterTempC, isLimited } = calculateWaterTemperature(values.roomTempC, doughTempC);
-
-  async function scaleByLoaves(): Promise<void> {
-    const scaledRecipe = await showDialog<RecipeContent>(t('planner.loaves.title'), (close) => (
-      <LoafScalingForm recipe={recipe} onScale={close} />
-    ));
-    if (scaledRecipe) updateValues({ baseRecipe: scaledRecipe, flourG: scaledRecipe.flourG });
-  }
-
   return (
     <Section title={t('planner.ingredients.title')}>
       <IngredientList
-        recipe={recipe}
+        recipe={plan.bakePlan.recipe}
         starterHydrationPct={plan.starterOption?.starter.hydrationPct}
       />
       <Banner
@@ -45,10 +38,13 @@ export function IngredientSection({ plan, values, updateValues }: PlanSectionPro
           },
         )}
       />
-      <Button
-        icon={Scale}
-        label={t('planner.loaves.title')}
-        onPress={() => runAction(scaleByLoaves)}
+      <NumberField
+        control={control}
+        name="doughTempC"
+        label={t('planner.ingredients.doughTemperature')}
+        placeholder={t('planner.ingredients.roomTemperature')}
+        quantity="temperature"
+        range={DOUGH_TEMP_RANGE_C}
       />
     </Section>
   );

@@ -66,6 +66,17 @@ test('says so when no plan fits', async () => {
   expect(screen.getByText('No nearby plan fits your hours')).toBeVisible();
 });
 
+test('offers the nearest finish time when the oven steps fall in sleep hours', async () => {
+  const { dateTimePicker } = await openPlanAt('2027-01-08T18:00');
+  await press('Finish at', 'radio');
+  dateTimePicker.open.mockResolvedValueOnce(getSundayAt('07:30'));
+  await press(/^Out of the oven/);
+  await advanceTimers(SEARCH_DEBOUNCE_MS);
+  await press(/^Finish 1 h later/);
+
+  expect(screen.getByRole('button', { name: /^Out of the oven, Sun 08:30/ })).toBeVisible();
+});
+
 test('says when the clocks change during the plan', async () => {
   await openPlanAt('2027-03-27T13:10');
 

@@ -2,11 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import {
-  calculateEarliestFinishAt,
-  calculatePlanRange,
-  type PlanRequest,
-} from '@/domain/planner/planRequest';
+import { calculateEarliestFinishAt, type PlanRequest } from '@/domain/planner/planRequest';
 import type { PlanValues } from '@/domain/planner/planValues';
 import type { Alternative } from '@/domain/planner/searchAlternatives';
 import { useLocalization } from '@/i18n/localization';
@@ -20,7 +16,7 @@ import { Text } from '@/ui/Text';
 import type { PlanSectionProps } from './planSection';
 import { describeUnreachableFinish, listAlternativeChanges } from './planText';
 import { START_NOW_VALUES } from './startBake';
-import { useAlternativeSearch } from './useAlternativeSearch';
+import { useAlternativeSearch, type SearchResult } from './useAlternativeSearch';
 
 type TimingValues = Pick<
   PlanValues,
@@ -37,15 +33,46 @@ function getAlternativeValues(
   request: PlanRequest,
   alternative: Alternative,
 ): Partial<TimingValues> {
-  const { startAt, starterPct, retardHours, proofMinutes } = alternative;
-  const isStartChosen =
-    request.scheduleAnchor === 'start' && startAt !== calculatePlanRange(request).startAt;
+  const { anchorAt, starterPct, retardHours, proofMinutes } = alternative;
   return {
     starterPct,
     retardHours,
-    ...(isStartChosen && { anchorAt: startAt }),
+    ...(anchorAt !== request.anchorAt && { anchorAt }),
     ...(proofMinutes !== request.input.proofMinutes && { proofMinutes, isProofProposed: true }),
   };
+}
+
+function ResultHeading({ reason, request, plans }: SearchResult): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  switch (reason) {
+    case 'conflict':
+      return (
+        <Text role="heading" aria-live="polite" variant="label" color="textMuted">
+          {t('planner.alternatives.title')}
+        </Text>
+      );
+    case 'unreachableFinish':
+      return (
+        <Banner
+          tint="warning"
+          icon={CalendarX}
+          {...describeUnreachableFinish(localization, request)}
+        />
+      );
+    case 'noAlternative':
+      return (
+        <Banner
+          icon={CalendarX}
+          title={t(`planner.alternatives.noneTitle.${request.scheduleAnchor}`)}
+          message={t(
+            plans.length > 0
+              ? 'planner.alternatives.nearestMessage'
+              : 'planner.alternatives.noneMessage',
+          )}
+        />
+      );
+  }
 }
 
 /** Appears when the plan has a conflict or cannot reach its finish time. */
@@ -55,16 +82,8 @@ export function PlanAlternatives({ plan, values, updateValues }: PlanSectionProp
   const [result, discardResult] = useAlternativeSearch(plan);
   if (!result) return null;
 
-  const { reason, request, alternatives } = result;
-  if (reason === 'conflict' && alternatives.length === 0) {
-    return (
-      <Banner
-        icon={CalendarX}
-        title={t('planner.alternatives.noneTitle')}
-        message={t('planner.alternatives.noneMessage')}
-      />
-    );
-  }
+  const { reason, request, plans } = result;
+  if (reason === 'noAlternative' && plans.length === 0) return <ResultHeading {...result} />;
 
   function applyChanges(changes: Partial<TimingValues>): void {
     const previousValues = getTimingValues(values);
@@ -79,17 +98,7 @@ export function PlanAlternatives({ plan, values, updateValues }: PlanSectionProp
   const accessory = <Badge tint="positive" label={t('planner.alternatives.use')} />;
   return (
     <Animated.View entering={FadeIn} style={{ gap: spacing.sm }}>
-      {reason === 'conflict' ? (
-        <Text role="heading" aria-live="polite" variant="label" color="textMuted">
-          {t('planner.alternatives.title')}
-        </Text>
-      ) : (
-        <Banner
-          tint="warning"
-          icon={CalendarX}
-          {...describeUnreachableFinish(localization, request)}
-        />
-      )}
+      <ResultHeading {...result} />
       <ListCard>
         {reason === 'unreachableFinish' && (
           <ListRow
@@ -101,7 +110,7 @@ export function PlanAlternatives({ plan, values, updateValues }: PlanSectionProp
             onPress={() => applyChanges(START_NOW_VALUES)}
           />
         )}
-        {alternatives.map((alternative, index) => (
+        {plans.map((alternative, index) => (
           <ListRow
             key={index}
             title={listAlternativeChanges(localization, request, alternative).join('\n')}

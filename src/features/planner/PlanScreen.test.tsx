@@ -129,15 +129,22 @@ describe('fields', () => {
 
   test('give the water temperature for a chosen dough temperature', async () => {
     await openPlan();
-    await press(/^More options/);
     await fillField('Dough temperature', '26');
 
     expect(screen.getByText('Use water at 32 °C')).toBeVisible();
   });
 
+  test('under More options change the steps', async () => {
+    await openPlan();
+    await press(/^More options/);
+    await fillField('Folds', '0');
+
+    expect(screen.queryByLabelText(/^Fold 1/)).toBeNull();
+  });
+
   test('scale by loaves', async () => {
     await openPlan();
-    await press('Scale by loaves');
+    await press(/^Scale by loaves/);
     await fillField('How many', '3');
     await fillField('Dough for each', '600');
     await press('Scale the dough');

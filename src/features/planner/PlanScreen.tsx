@@ -16,8 +16,9 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { BulkCalibrationCard } from './BulkCalibrationCard';
-import { AdvancedFields, MainFields } from './FormulaFields';
+import { MainFields } from './FormulaFields';
 import { IngredientSection } from './IngredientSection';
+import { OptionsSection } from './OptionsSection';
 import { OverviewCard } from './OverviewCard';
 import { PlanAlternatives } from './PlanAlternatives';
 import { loadPlanDefaults } from './planDefaults';
@@ -98,11 +99,11 @@ export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
         <MainFields control={form.control} values={values} />
         <DoughNotes plan={plan} values={values} />
         <TimingNotes plan={plan} />
-        <AdvancedFields control={form.control} values={values} />
+        <OptionsSection {...sectionProps} control={form.control} />
         <StarterSection {...sectionProps} starterOptions={context.starterOptions} />
         <BulkCalibrationCard />
         <StepPreview plan={plan} />
-        <IngredientSection {...sectionProps} />
+        <IngredientSection control={form.control} plan={plan} values={values} />
       </ScrollBody>
     </SheetScreen>
   );

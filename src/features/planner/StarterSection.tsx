@@ -77,7 +77,7 @@ export function StarterSection({
           </Text>
         </Field>
       </Card>
-      {starterStatus && <StarterWarnings warnings={starterStatus.warnings} />}
+      {starterStatus && <StarterWarnings warnings={starterStatus.warnings.slice(0, 1)} />}
       {starterOption?.isWritable && (
         <FeedingOffer {...props} starterName={starterOption.starter.name} />
       )}

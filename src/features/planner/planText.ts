@@ -1,5 +1,9 @@
 import type { UnavailablePeriod } from '@/domain/planner/availability';
-import { calculatePlanRange, type PlanRequest } from '@/domain/planner/planRequest';
+import {
+  calculatePlanRange,
+  isFinishUnreachable,
+  type PlanRequest,
+} from '@/domain/planner/planRequest';
 import type { Plan } from '@/domain/planner/resolvePlan';
 import type { Alternative } from '@/domain/planner/searchAlternatives';
 import { calculateTotalMinutes } from '@/domain/schedule/schedule';
@@ -33,11 +37,17 @@ export function listAlternativeChanges(
     const previous = formatQuantity('percent', input.starterPct);
     changes.push(t('planner.alternatives.starter', { value, previous }));
   }
-  const startChangeMin = (alternative.startAt - calculatePlanRange(request).startAt) / MINUTE_MS;
-  if (startChangeMin !== 0) {
-    const duration = formatDuration(Math.abs(startChangeMin));
+  const isFinishMoved =
+    request.scheduleAnchor === 'finish' && alternative.anchorAt !== request.anchorAt;
+  const movedTime = isFinishMoved ? 'finish' : 'start';
+  const offsetMs = isFinishMoved
+    ? alternative.anchorAt - request.anchorAt
+    : alternative.startAt - calculatePlanRange(request).startAt;
+  // An offset from a start that has passed would mean nothing to the baker.
+  if (offsetMs !== 0 && !isFinishUnreachable(request)) {
+    const duration = formatDuration(Math.abs(offsetMs) / MINUTE_MS);
     changes.push(
-      t(`planner.alternatives.${startChangeMin > 0 ? 'later' : 'earlier'}`, { duration }),
+      t(`planner.alternatives.${offsetMs > 0 ? 'later' : 'earlier'}.${movedTime}`, { duration }),
     );
   }
   if (alternative.retardHours !== input.retardHours) {

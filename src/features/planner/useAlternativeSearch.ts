@@ -3,28 +3,16 @@ import { useEffect, useState } from 'react';
 import { isStartAtAllowed } from '@/domain/bakes/createBake';
 import { isFinishUnreachable, type PlanRequest } from '@/domain/planner/planRequest';
 import type { Plan } from '@/domain/planner/resolvePlan';
-import {
-  findFasterPlan,
-  searchAlternatives,
-  type Alternative,
-} from '@/domain/planner/searchAlternatives';
+import { suggestPlans, type PlanSuggestions } from '@/domain/planner/suggestPlans';
 
 /** The search waits for a pause in editing: it blocks input, and its result moves the fields. */
 export const SEARCH_DEBOUNCE_MS = 600;
 
-export interface SearchResult {
-  reason: 'unreachableFinish' | 'conflict';
-  request: PlanRequest;
-  alternatives: Alternative[];
-}
+export type SearchResult = PlanSuggestions & { request: PlanRequest };
 
 function searchIfNeeded({ request, range, conflicts }: Plan): SearchResult | null {
-  if (isFinishUnreachable(request)) {
-    const fasterPlan = findFasterPlan(request);
-    return { reason: 'unreachableFinish', request, alternatives: fasterPlan ? [fasterPlan] : [] };
-  }
-  if (conflicts.length === 0 || !isStartAtAllowed(range.startAt, request.now)) return null;
-  return { reason: 'conflict', request, alternatives: searchAlternatives(request) };
+  const hasConflict = conflicts.length > 0 && isStartAtAllowed(range.startAt, request.now);
+  return hasConflict || isFinishUnreachable(request) ? { ...suggestPlans(request), request } : null;
 }
 
 /** The result for `plan` as it was at the last pause, and a function that discards the result. */

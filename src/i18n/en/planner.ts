@@ -18,8 +18,6 @@ export const planner = {
   },
   lastBake: {
     title: 'Last time · {{date}}',
-    crumb: 'Crumb {{rating}} of 5',
-    crust: 'Crust {{rating}} of 5',
     noNotes: 'No notes. This plan has the same values.',
   },
   time: {
@@ -64,13 +62,15 @@ export const planner = {
     title: 'Plans that fit your day',
     use: 'Use',
     applied: 'Plan updated',
-    later: 'Start {{duration}} later',
-    earlier: 'Start {{duration}} earlier',
+    later: { start: 'Start {{duration}} later', finish: 'Finish {{duration}} later' },
+    earlier: { start: 'Start {{duration}} earlier', finish: 'Finish {{duration}} earlier' },
     starter: '{{value}} starter, not {{previous}}',
     retard: '{{value}} in the fridge, not {{previous}}',
     noRetard: '{{value}} room proof, no fridge',
     times: '{{start}} to {{finish}}',
-    noneTitle: 'No nearby plan fits your hours',
+    noneTitle: { start: 'No nearby plan fits your hours', finish: 'No plan fits this finish time' },
+    nearestMessage:
+      'A task always falls in your sleep or away hours. Here’s the nearest time that works.',
     noneMessage: 'Try another time, or start anyway: we’ll still remind you at each step.',
   },
   unreachable: {
@@ -115,8 +115,7 @@ export const planner = {
       away: 'That’s when you go out, so this is a bigger, slower feed.',
     },
     tooLateTitle: 'Too late to feed for this start',
-    tooLate:
-      'Fed now, {{name}} is ready for a start {{time}}. If it’s already near its peak, carry on.',
+    tooLate: 'Feed {{name}} now and you can start {{time}}. Already near its peak? Just carry on.',
     delay: 'Feed now, start later',
   },
   pace: {
@@ -130,7 +129,7 @@ export const planner = {
       'These are your latest bakes with a crumb of 4 or 5. We take the middle result, within {{min}} to {{max}}, and get {{factor}}.',
     sample: '{{date}} · {{real}}, formula {{predicted}}',
   },
-  more: { title: 'More options', hint: 'Autolyse, folds, proof, oven and dough temperature' },
+  more: { title: 'More options', hint: 'Autolyse, folds, proof and oven' },
   ingredients: {
     title: 'What you’ll need',
     water: 'Use water at {{water}}',
@@ -141,6 +140,7 @@ export const planner = {
   },
   loaves: {
     title: 'Scale by loaves',
+    hint: 'Choose how many, and how big',
     count: 'How many',
     weight: 'Dough for each',
     result: 'That takes {{flour}} of flour.',

@@ -20,8 +20,6 @@ export const planner: Translation<'planner'> = {
   },
   lastBake: {
     title: '上一次 · {{date}}',
-    crumb: '组织 {{rating}}/5',
-    crust: '外皮 {{rating}}/5',
     noNotes: '没有留下笔记。这次沿用同样的数值。',
   },
   time: {
@@ -63,13 +61,14 @@ export const planner: Translation<'planner'> = {
     title: '适合你作息的方案',
     use: '采用',
     applied: '计划已更新',
-    later: '推迟 {{duration}}开始',
-    earlier: '提前 {{duration}}开始',
+    later: { start: '推迟 {{duration}}开始', finish: '推迟 {{duration}}出炉' },
+    earlier: { start: '提前 {{duration}}开始', finish: '提前 {{duration}}出炉' },
     starter: '酵种由 {{previous}} 改为 {{value}}',
     retard: '冷藏由 {{previous}}改为 {{value}}',
     noRetard: '不冷藏，室温发酵 {{value}}',
     times: '{{start}} 至 {{finish}}',
-    noneTitle: '相近的方案都避不开这些时段',
+    noneTitle: { start: '附近的时间都排不开', finish: '这个出炉时间排不开' },
+    nearestMessage: '总有操作落在睡眠或外出时间。下面是最接近的可行时间。',
     noneMessage: '换个时间试试，或者照样开始：每一步我们都会提醒你。',
   },
   unreachable: {
@@ -124,7 +123,7 @@ export const planner: Translation<'planner'> = {
       '这些是最近组织评分为 4 或 5 的烘焙。取中位数并限制在 {{min}} 到 {{max}} 之间，得到 {{factor}}。',
     sample: '{{date}} · 实际 {{real}}，公式 {{predicted}}',
   },
-  more: { title: '更多选项', hint: '水合、折叠、最后发酵、烤箱和面温' },
+  more: { title: '更多选项', hint: '水合、折叠、最后发酵和烤箱' },
   ingredients: {
     title: '需要准备',
     water: '水温 {{water}}',
@@ -135,6 +134,7 @@ export const planner: Translation<'planner'> = {
   },
   loaves: {
     title: '按个数换算',
+    hint: '做几个，每个多大',
     count: '个数',
     weight: '每个面团',
     result: '需要面粉 {{flour}}。',

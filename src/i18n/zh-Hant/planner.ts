@@ -20,8 +20,6 @@ export const planner: Translation<'planner'> = {
   },
   lastBake: {
     title: '上一次 · {{date}}',
-    crumb: '組織 {{rating}}/5',
-    crust: '外皮 {{rating}}/5',
     noNotes: '沒有留下筆記。這次沿用相同的數值。',
   },
   time: {
@@ -63,13 +61,14 @@ export const planner: Translation<'planner'> = {
     title: '配合你作息的排程',
     use: '套用',
     applied: '排程已更新',
-    later: '延後 {{duration}}開始',
-    earlier: '提早 {{duration}}開始',
+    later: { start: '延後 {{duration}}開始', finish: '延後 {{duration}}出爐' },
+    earlier: { start: '提早 {{duration}}開始', finish: '提早 {{duration}}出爐' },
     starter: '酵種從 {{previous}} 改成 {{value}}',
     retard: '冷藏從 {{previous}}改成 {{value}}',
     noRetard: '不冷藏，室溫發酵 {{value}}',
     times: '{{start}} 至 {{finish}}',
-    noneTitle: '相近的排程都避不開這些時段',
+    noneTitle: { start: '附近的時間都排不開', finish: '這個出爐時間排不開' },
+    nearestMessage: '總有步驟落在睡眠或外出時段。以下是最接近的可行時間。',
     noneMessage: '換個時間試試，或是照樣開始：每個步驟我們都會提醒你。',
   },
   unreachable: {
@@ -124,7 +123,7 @@ export const planner: Translation<'planner'> = {
       '這些是最近組織評分為 4 或 5 的烘焙。取中位數並限制在 {{min}} 到 {{max}} 之間，得到 {{factor}}。',
     sample: '{{date}} · 實際 {{real}}，公式 {{predicted}}',
   },
-  more: { title: '更多選項', hint: '水合、翻麵、最後發酵、烤箱與麵團終溫' },
+  more: { title: '更多選項', hint: '水合、翻麵、最後發酵與烤箱' },
   ingredients: {
     title: '需要準備',
     water: '水溫 {{water}}',
@@ -135,6 +134,7 @@ export const planner: Translation<'planner'> = {
   },
   loaves: {
     title: '依數量換算',
+    hint: '要做幾個，每個多大',
     count: '數量',
     weight: '每份麵團',
     result: '需要麵粉 {{flour}}。',
