@@ -1,7 +1,8 @@
-import { FreeLimitError } from '@/domain/tier';
 import { buildBake } from '@test/fixtures/bakes';
 import { addRecipes, buildRecipe } from '@test/fixtures/recipes';
 import { createTestDatabase } from '@test/testDatabase';
+
+import { FreeLimitError } from '@/domain/tier';
 
 import { findBake, saveBake } from './bakeRepository';
 import {

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listBakes } from '@/db/bakeRepository';
-import { countUserRecipes, listUserRecipes } from '@/db/recipeRepository';
 import { grantPro } from '@test/fixtures/entitlement';
 import { addRecipes } from '@test/fixtures/recipes';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listBakes } from '@/db/bakeRepository';
+import { countUserRecipes, listUserRecipes } from '@/db/recipeRepository';
 
 const SEARCH_LABEL = 'Search recipes or ingredients';
 

@@ -1,8 +1,9 @@
+import { createFakeSystem } from '@test/fakes/fakeSystem';
+import { buildRecipe } from '@test/fixtures/recipes';
+
 import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createLocalization } from '@/i18n/localization';
-import { createFakeSystem } from '@test/fakes/fakeSystem';
-import { buildRecipe } from '@test/fixtures/recipes';
 
 import { formatRecipeText } from './recipeText';
 

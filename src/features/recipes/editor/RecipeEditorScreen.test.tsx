@@ -1,10 +1,10 @@
+import { addRecipes, buildRecipe } from '@test/fixtures/recipes';
+import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
+import { createTestServices, TEST_NOW } from '@test/testServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { countUserRecipes, findUserRecipe, restoreRecipe } from '@/db/recipeRepository';
 import { updateSettings } from '@/db/settingsRepository';
-import { addRecipes, buildRecipe } from '@test/fixtures/recipes';
-import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
-import { createTestServices, TEST_NOW } from '@test/testServices';
 
 /** Opens the editor above the detail screen of a recipe with the id `recipe-1`. */
 async function renderEditor(overrides = {}, settings = {}) {
