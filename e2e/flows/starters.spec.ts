@@ -26,6 +26,17 @@ test('a swipe deletes a feeding after confirmation', async ({ page }) => {
   await expect(row).toHaveCount(0);
 });
 
+test('a tap edits a feeding after its deletion was cancelled', async ({ page }) => {
+  await openPreview(page, DETAIL);
+  const row = page.getByRole('button', { name: /^Yesterday/ });
+  await dragLeft(page, row, 140);
+  await press(page, 'Cancel');
+
+  await row.click();
+
+  await expect(page.getByRole('heading', { name: 'Edit feeding' })).toBeVisible();
+});
+
 test('a drag on the chart reads out an earlier peak', async ({ page }) => {
   await openPreview(page, DETAIL);
   const chart = page.getByRole('slider');
@@ -48,7 +59,7 @@ test('the list loads older feedings as it scrolls', async ({ page }) => {
 test('the bubbles in the jar rise', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openPreview(page, DETAIL);
-  const bubble = page.locator('circle[cx="77"]');
+  const bubble = page.locator('circle[cx="77"]').filter({ visible: true }).last();
   const initialY = await bubble.getAttribute('cy');
 
   await expect(bubble).not.toHaveAttribute('cy', initialY);

@@ -13,12 +13,12 @@ import { formatScoreSummary } from './starterText';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const WIDTH = 164;
+const WIDTH = 152;
 const HEIGHT = 96;
-const RADIUS = 73;
+const RADIUS = 67;
 const ARC_LENGTH = Math.PI * RADIUS;
 const ARC = {
-  d: `M9 84a${RADIUS} ${RADIUS} 0 0 1 ${2 * RADIUS} 0`,
+  d: `M9 80a${RADIUS} ${RADIUS} 0 0 1 ${2 * RADIUS} 0`,
   strokeWidth: 16,
   strokeLinecap: 'round',
   fill: 'none',
@@ -73,6 +73,6 @@ export function ScoreGauge({ status }: { status: StarterStatus | null }): ReactN
 }
 
 const styles = StyleSheet.create({
-  gauge: { width: WIDTH, alignItems: 'center', paddingTop: 44 },
+  gauge: { width: WIDTH, alignItems: 'center', paddingTop: 42 },
   arc: { position: 'absolute', top: 0 },
 });

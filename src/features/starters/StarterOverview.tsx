@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { ScoreGauge } from './ScoreGauge';
 import { describeReadiness } from './starterText';
 
-const JAR_SIZE = 120;
+const JAR_SIZE = 116;
 
 interface StarterOverviewProps {
   status: StarterStatus | null;

@@ -146,7 +146,7 @@ export const starters: Translation<'starters'> = {
   },
   manage: {
     editHint: '名字、麵粉與提醒',
-    planBake: '用它規劃烘焙',
+    planBake: '用它安排烘焙',
     archive: '封存',
     archiveHint: '保留紀錄，停止提醒',
     archived: '已封存{{name}}',

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/theme';
 import { Text } from '@/ui/Text';
 
 export const PANEL_HEIGHT = 84;
-export const AXIS_WIDTH = 40;
+export const AXIS_WIDTH = 44;
 
 const TICK_LABEL_HEIGHT = 20;
 

@@ -69,6 +69,7 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
   const { t } = useLocalization();
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   const { label, content } = useFeedingSummary(feeding, now);
 
   if (!isWritable) {
@@ -77,6 +78,11 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
         {content}
       </Card>
     );
+  }
+
+  function openForm(): void {
+    // The row moves with the pointer, so the release that ends a swipe can also count as a press.
+    if (!isSwiped.current) openFeedingForm({ starterId: feeding.starterId, feedingId: feeding.id });
   }
 
   function requestDeletion(): void {
@@ -89,6 +95,8 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       onSwipeableWillOpen={requestDeletion}
       renderRightActions={() => (
         <View aria-hidden style={styles.deleteAction}>
@@ -101,7 +109,7 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
           label={label}
           accessibilityActions={[{ name: 'delete', label: t('starters.feeding.delete') }]}
           onAccessibilityAction={requestDeletion}
-          onPress={() => openFeedingForm({ starterId: feeding.starterId, feedingId: feeding.id })}
+          onPress={openForm}
           style={styles.card}
         >
           {content}
