@@ -1,8 +1,8 @@
 import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { buildPlanRequest } from '@test/fixtures/plans';
 
-import { calculateSchedule } from '../schedule/schedule';
 import { listConflicts } from './conflicts';
+import { calculateSchedule } from '../schedule/schedule';
 
 const BASELINE_STEPS = calculateSchedule(buildPlanRequest().input, getSaturdayAt('13:10'));
 

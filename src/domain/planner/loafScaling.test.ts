@@ -1,5 +1,5 @@
-import { DEFAULT_RECIPE_CONTENT } from '../recipes/recipe';
 import { getLoafBatch, scaleRecipeToBatch } from './loafScaling';
+import { DEFAULT_RECIPE_CONTENT } from '../recipes/recipe';
 
 const BASELINE = { ...DEFAULT_RECIPE_CONTENT, title: 'Country loaf' };
 

@@ -1,3 +1,4 @@
+import { areRangesOverlapping, type TimeRange } from './availability';
 import type { Bake } from '../bakes/bake';
 import { getFinishAt } from '../bakes/bakeTimes';
 import { getEffectiveStartAt } from '../bakes/steps';
@@ -6,7 +7,6 @@ import {
   calculateUnclampedBulkHours,
   type BulkConditions,
 } from '../schedule/bulkDuration';
-import { areRangesOverlapping, type TimeRange } from './availability';
 
 /** Above this temperature, dough sours faster than it rises. */
 export const SOURING_TEMP_C = 28;

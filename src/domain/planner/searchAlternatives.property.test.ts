@@ -1,7 +1,6 @@
-import fc from 'fast-check';
-
 import { buildBake } from '@test/fixtures/bakes';
 import { buildPlanRequest, SLEEP_INTERVAL } from '@test/fixtures/plans';
+import fc from 'fast-check';
 
 import { bakeSchema } from '../bakes/bake';
 import { calculateSchedule, calculateTotalMinutes } from '../schedule/schedule';

@@ -12,8 +12,8 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { openAvailability } from './plannerNavigation';
 import { OverviewStrip } from './OverviewStrip';
+import { openAvailability } from './plannerNavigation';
 import { formatConflictStatus } from './planText';
 
 export function OverviewCard({ plan }: { plan: Plan }): ReactNode {

@@ -1,12 +1,12 @@
+import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
+import { ALL_DAY_INTERVAL, SLEEP_INTERVAL, WORK_INTERVAL } from '@test/fixtures/plans';
+import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { screen } from 'expo-router/testing-library';
 
 import { findLatestBake } from '@/db/bakeRepository';
 import { updateSettings } from '@/db/settingsRepository';
 import { getSettings } from '@/state/settingsStore';
-import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
-import { ALL_DAY_INTERVAL, SLEEP_INTERVAL, WORK_INTERVAL } from '@test/fixtures/plans';
-import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 
 import { SEARCH_DEBOUNCE_MS } from './useAlternativeSearch';
 
@@ -35,7 +35,7 @@ describe('a plan at 21 °C started at 19:30', () => {
   test('takes an alternative with one tap', async () => {
     await openEveningPlan();
     await advanceTimers(SEARCH_DEBOUNCE_MS);
-    await press(/^5% starter, not 20%/);
+    await press(/^5% starter, not 20%\s11.5 h in the fridge, not 12 h/);
 
     expect(screen.getByLabelText('Starter')).toHaveDisplayValue('5');
     expect(screen.getByRole('button', { name: /Nothing to do while you sleep/ })).toBeVisible();

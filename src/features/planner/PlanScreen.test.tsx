@@ -1,11 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-import { findLatestBake, listBakes, saveBake } from '@/db/bakeRepository';
 import { buildBake, getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { insertLoggedBake } from '@test/fixtures/plans';
 import { insertStarter } from '@test/fixtures/starters';
 import { fillField, press, renderApp, setClock } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { findLatestBake, listBakes, saveBake } from '@/db/bakeRepository';
 
 async function openPlan(arrange = (_database) => {}, url = '/plan') {
   const services = createTestServices();
