@@ -18,6 +18,8 @@ const VARIANTS = {
   highlight: { fill: 'highlight', foreground: 'onHighlight', hasShadow: false },
   /** The main action on a highlight card. */
   ink: { fill: 'ink', foreground: 'onInk', hasShadow: false },
+  /** A further action on a highlight card. It stays light in dark mode, apart from `ink`. */
+  paper: { fill: 'onInk', foreground: 'ink', hasShadow: false },
   plain: { fill: null, foreground: 'primaryText', hasShadow: false },
 } satisfies Record<string, { fill: ColorName | null; foreground: ColorName; hasShadow: boolean }>;
 

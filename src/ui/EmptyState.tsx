@@ -39,7 +39,9 @@ export function EmptyState({
       {primaryAction && (
         <Button variant={tone === 'highlight' ? 'ink' : 'primary'} {...primaryAction} />
       )}
-      {secondaryAction && <Button {...secondaryAction} />}
+      {secondaryAction && (
+        <Button variant={tone === 'highlight' ? 'paper' : 'outlined'} {...secondaryAction} />
+      )}
     </Card>
   );
 }

@@ -6,12 +6,11 @@ import Svg, { Path } from 'react-native-svg';
 import { useLocalization } from '@/i18n/localization';
 import { createThemedStyles, useTheme } from '@/theme/theme';
 
+import { STAR_BOX, STAR_PATH } from './illustrations/starShape';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
-const STAR_PATH = 'M12 2.6l2.9 6 6.5.9-4.7 4.6 1.1 6.5L12 17.5l-5.8 3.1 1.1-6.5L2.6 9.5l6.5-.9z';
-const STAR_BOX = 24;
 const INPUT_STAR_SIZE = 34;
 
 export function describeRating(t: TFunction, label: string, rating: number | null): string {
