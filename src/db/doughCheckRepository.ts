@@ -1,0 +1,44 @@
+import { desc, eq } from 'drizzle-orm';
+
+import { doughCheckSchema, type DoughCheck } from '@/domain/doughCheck/doughCheck';
+import type { Database } from '@/services/database';
+
+import { doughChecks } from './tables/doughChecks';
+
+export function findDoughCheck(database: Database, doughCheckId: string): DoughCheck | null {
+  const [row] = database.orm
+    .select()
+    .from(doughChecks)
+    .where(eq(doughChecks.id, doughCheckId))
+    .all();
+  return row ? doughCheckSchema.parse(row) : null;
+}
+
+/** Newest first. */
+export function listDoughChecksOfBake(database: Database, bakeId: string): DoughCheck[] {
+  return database.orm
+    .select()
+    .from(doughChecks)
+    .where(eq(doughChecks.bakeId, bakeId))
+    .orderBy(desc(doughChecks.createdAt))
+    .all()
+    .map((row) => doughCheckSchema.parse(row));
+}
+
+/** Inserts the dough check, or replaces the one with its id. */
+export function saveDoughCheck(database: Database, doughCheck: DoughCheck): void {
+  const row = doughCheckSchema.parse(doughCheck);
+  database.write([doughChecks], () =>
+    database.orm
+      .insert(doughChecks)
+      .values(row)
+      .onConflictDoUpdate({ target: doughChecks.id, set: row })
+      .run(),
+  );
+}
+
+export function deleteDoughCheck(database: Database, doughCheckId: string): void {
+  database.write([doughChecks], () =>
+    database.orm.delete(doughChecks).where(eq(doughChecks.id, doughCheckId)).run(),
+  );
+}
