@@ -34,6 +34,17 @@ CREATE TABLE `bakes` (
 --> statement-breakpoint
 CREATE INDEX `bakes_status` ON `bakes` (`status`);--> statement-breakpoint
 CREATE INDEX `bakes_start_at` ON `bakes` (`start_at`);--> statement-breakpoint
+CREATE TABLE `dough_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bake_id` text NOT NULL,
+	`photo_file_name` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`fields` text NOT NULL,
+	`result` text,
+	FOREIGN KEY (`bake_id`) REFERENCES `bakes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `dough_checks_bake_id` ON `dough_checks` (`bake_id`);--> statement-breakpoint
 CREATE TABLE `feedings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`starter_id` text NOT NULL,
