@@ -1,9 +1,9 @@
 import { withEntitlementsPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import { IOS_TARGET_NAME, withWidgetGalleryText } from './withWidgetGalleryText';
 import { widgets as text } from '../src/i18n/en/widgets';
 import { HOME_WIDGET_NAME, LOCK_SCREEN_WIDGET_NAME } from '../src/services/widgets';
-import { IOS_TARGET_NAME, withWidgetGalleryText } from './withWidgetGalleryText';
 
 const IOS_WIDGETS = [
   {

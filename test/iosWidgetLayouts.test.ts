@@ -17,7 +17,7 @@ jest.mock('react/jsx-runtime', () =>
 jest.mock('react-native', () =>
   jest.requireActual('../node_modules/expo-widgets/bundle/react-native-stub'),
 );
-globalThis.__DEV__ = false;
+jest.mock('react-native/Libraries/Components/TextInput/TextInputState', () => ({}));
 jest.requireActual('../node_modules/expo-widgets/bundle/index');
 
 const loadLayout = (name: string) => jest.requireActual(`@/services/device/widgets/${name}`)[name];

@@ -4,9 +4,9 @@ import { AppState } from 'react-native';
 
 import { HOUR_MS } from '@/domain/time';
 
-import type { PublicationResult, WidgetPublication } from '../../widgets';
 import type { LiveActivityProps } from './iosLayoutProps';
 import { LiveActivityLayout } from './LiveActivityLayout';
+import type { PublicationResult, WidgetPublication } from '../../widgets';
 
 /** iOS ends an activity after 8 hours. Replacing it at this age leaves 7 after each use of the app. */
 const MAX_REUSE_AGE_MS = HOUR_MS;

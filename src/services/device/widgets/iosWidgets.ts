@@ -1,16 +1,16 @@
 import { createURL } from 'expo-linking';
 import { createWidget, type WidgetTimelineEntry } from 'expo-widgets';
 
+import { HomeWidgetLayout } from './HomeWidgetLayout';
+import type { WidgetProps } from './iosLayoutProps';
+import { createLiveActivityPublisher } from './iosLiveActivity';
+import { LockScreenWidgetLayout } from './LockScreenWidgetLayout';
 import {
   HOME_WIDGET_NAME,
   LOCK_SCREEN_WIDGET_NAME,
   type WidgetEntry,
   type Widgets,
 } from '../../widgets';
-import { HomeWidgetLayout } from './HomeWidgetLayout';
-import type { WidgetProps } from './iosLayoutProps';
-import { createLiveActivityPublisher } from './iosLiveActivity';
-import { LockScreenWidgetLayout } from './LockScreenWidgetLayout';
 
 function convertEntries(
   entries: WidgetEntry[],
