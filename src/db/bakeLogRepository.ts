@@ -1,8 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
-import { and, asc, avg, count, desc, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, asc, avg, count, desc, eq, gte, lt, notExists, type SQL } from 'drizzle-orm';
 
 import { bakeSchema, type Bake } from '@/domain/bakes/bake';
-import { bakeLogSchema, type BakeLog } from '@/domain/journal/bakeLog';
+import { bakeLogSchema, listPhotoFileNames, type BakeLog } from '@/domain/journal/bakeLog';
 import type { MonthSummary } from '@/domain/journal/months';
 import { assertCanCreate } from '@/domain/tier';
 import type { Database } from '@/services/database';
@@ -97,10 +97,10 @@ export function listUnloggedBakes(database: Database, limit: number): Bake[] {
     .map((row) => bakeSchema.parse(row));
 }
 
-export function isPhotoInBakeLog(database: Database, fileName: string): boolean {
-  const hasPhoto = sql`exists (select 1 from json_each(${bakeLogs.photos})
-    where json_extract(value, '$.fileName') = ${fileName})`;
-  return findLatestWhere(database, hasPhoto) !== null;
+/** The file names of every entry's photos. */
+export function listBakeLogPhotos(database: Database): string[] {
+  const rows = database.orm.select({ photos: bakeLogs.photos }).from(bakeLogs).all();
+  return rows.flatMap(listPhotoFileNames);
 }
 
 /** Inserts or replaces the entry regardless of the free limit, as Undo and an import must. */

@@ -23,6 +23,7 @@ export function addDeletionCandidates(database: Database, fileNames: readonly st
 
 export function removeDeletionCandidates(database: Database, fileNames: readonly string[]): void {
   if (fileNames.length === 0) return;
-  const candidates = listDeletionCandidates(database).filter((name) => !fileNames.includes(name));
+  const removedNames = new Set(fileNames);
+  const candidates = listDeletionCandidates(database).filter((name) => !removedNames.has(name));
   saveStoredValue(database, CANDIDATES_KEY, candidates);
 }

@@ -1,5 +1,5 @@
-import { buildBakeLog } from '@test/fixtures/bakeLogs';
 import { createFakeSystem } from '@test/fakes/fakeSystem';
+import { buildBakeLog } from '@test/fixtures/bakeLogs';
 
 import { getLocalization } from '@/i18n/localization';
 import { loadSettings } from '@/state/settingsStore';

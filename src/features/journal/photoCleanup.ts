@@ -1,5 +1,5 @@
 import { listBakeLogDrafts } from '@/db/bakeLogDraftRepository';
-import { isPhotoInBakeLog } from '@/db/bakeLogRepository';
+import { listBakeLogPhotos } from '@/db/bakeLogRepository';
 import { listDeletionCandidates, removeDeletionCandidates } from '@/db/photoDeletionRepository';
 import { listPhotoFileNames } from '@/domain/journal/bakeLog';
 import type { Services } from '@/services/services';
@@ -19,14 +19,17 @@ export function deleteUnusedPhotos(
   fileNames?: readonly string[],
 ): void {
   try {
+    const requestedNames = fileNames && new Set(fileNames);
     const draftFileNames = listBakeLogDrafts(database).flatMap(({ values }) =>
       listPhotoFileNames(values),
     );
     const candidates = listDeletionCandidates(database)
-      .filter((fileName) => fileNames?.includes(fileName) ?? true)
+      .filter((fileName) => requestedNames?.has(fileName) ?? true)
       .filter((fileName) => !draftFileNames.includes(fileName));
+    if (candidates.length === 0) return;
+    const usedNames = new Set(listBakeLogPhotos(database));
     for (const fileName of candidates) {
-      if (!isPhotoInBakeLog(database, fileName)) photoStorage.deletePhoto(fileName);
+      if (!usedNames.has(fileName)) photoStorage.deletePhoto(fileName);
     }
     removeDeletionCandidates(database, candidates);
   } catch (error) {

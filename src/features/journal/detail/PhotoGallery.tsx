@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +13,6 @@ import { PhotoViewer } from '@/ui/photo/PhotoViewer';
 import { StoredPhoto } from '@/ui/photo/StoredPhoto';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import Camera from 'lucide-react-native/icons/camera';
 
 import { openLogBake } from '../journalNavigation';
 

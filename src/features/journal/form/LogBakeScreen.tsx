@@ -34,10 +34,10 @@ import { useBakeLogForm } from './useBakeLogForm';
 function Celebration({ appearance }: { appearance: Appearance }): ReactNode {
   const { t } = useLocalization();
   return (
-    <Card tone="highlight" style={{ zIndex: 1, paddingVertical: spacing.sm }}>
+    <Card tone="highlight" style={{ zIndex: 1, padding: spacing.md }}>
       <Row gap="md">
         <View>
-          <BreadIllustration appearance={appearance} size={84} />
+          <BreadIllustration appearance={appearance} size={76} />
           <Confetti />
         </View>
         <Column gap="none" fills>

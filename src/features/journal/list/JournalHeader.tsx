@@ -13,10 +13,10 @@ import { Column } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 import { TabHeader } from '@/ui/screen/TabScreen';
 
-import { requestPro } from '../../paywall/requestPro';
 import { PendingEntries } from './PendingEntries';
 import { ProgressCard } from './ProgressCard';
 import { startNewEntry } from './startNewEntry';
+import { requestPro } from '../../paywall/requestPro';
 
 interface JournalHeaderProps {
   entryCount: number;

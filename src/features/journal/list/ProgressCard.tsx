@@ -90,9 +90,12 @@ export function ProgressCard({ latestBakedAt, onCompare }: ProgressCardProps): R
             disabled={!hasEarlierMonths}
             onPress={() => setPageIndex(pageIndex + 1)}
           />
-          <Text aria-live="polite" variant="caption" isBold align="center">
-            {`${formatDate(startAt, 'monthYear')} – ${formatDate(endAt, 'monthYear')}`}
-          </Text>
+          <Row accessible aria-live="polite" gap="xs" justify="center" wraps fills>
+            <Text variant="caption" isBold>{`${formatDate(startAt, 'monthYear')} –`}</Text>
+            <Text variant="caption" isBold>
+              {formatDate(endAt, 'monthYear')}
+            </Text>
+          </Row>
           <IconButton
             icon={ChevronRight}
             label={t('journal.progress.later')}
