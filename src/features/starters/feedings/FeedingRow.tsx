@@ -85,10 +85,13 @@ export function FeedingRow({ feeding, now, isWritable }: FeedingRowProps): React
     if (!isSwiped.current) openFeedingForm({ starterId: feeding.starterId, feedingId: feeding.id });
   }
 
+  function closeRow(): void {
+    isSwiped.current = false;
+    swipeable.current?.close();
+  }
+
   function requestDeletion(): void {
-    runAction(() =>
-      confirmAndDeleteFeeding(services, feeding).finally(() => swipeable.current?.close()),
-    );
+    runAction(() => confirmAndDeleteFeeding(services, feeding).finally(closeRow));
   }
 
   return (
