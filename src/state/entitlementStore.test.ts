@@ -1,9 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { findEntitlement } from '@/db/entitlementRepository';
-import { DAY_MS } from '@/domain/time';
 import { grantPro } from '@test/fixtures/entitlement';
 import { createTestServices, TEST_NOW } from '@test/testServices';
+
+import { findEntitlement } from '@/db/entitlementRepository';
+import { DAY_MS } from '@/domain/time';
 
 import { getIsPro, recordEntitlement, startEntitlementSync } from './entitlementStore';
 

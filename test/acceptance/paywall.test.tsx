@@ -1,8 +1,8 @@
+import { press, renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { screen } from '@testing-library/react-native';
 
 import { getIsPro } from '@/state/entitlementStore';
-import { press, renderApp } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 
 async function launchReinstall() {
   const services = createTestServices();

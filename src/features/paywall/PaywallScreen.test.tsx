@@ -1,11 +1,11 @@
+import { grantPro } from '@test/fixtures/entitlement';
+import { advanceTimers, press, renderApp } from '@test/renderApp';
+import { createTestServices, TEST_NOW } from '@test/testServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DAY_MS } from '@/domain/time';
 import { getIsPro } from '@/state/entitlementStore';
-import { grantPro } from '@test/fixtures/entitlement';
-import { advanceTimers, press, renderApp } from '@test/renderApp';
-import { createTestServices, TEST_NOW } from '@test/testServices';
 
 let services;
 

@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { grantPro } from '@test/fixtures/entitlement';
 import { press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
 
 it('hides priority support on the free tier', async () => {
   await renderApp(createTestServices(), '/settings');

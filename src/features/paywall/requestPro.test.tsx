@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { assertCanCreate } from '@/domain/tier';
 import { grantPro } from '@test/fixtures/entitlement';
 import { advanceTimers, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { act, screen } from '@testing-library/react-native';
+
+import { assertCanCreate } from '@/domain/tier';
 
 import { requestPro, saveWithinLimit } from './requestPro';
 

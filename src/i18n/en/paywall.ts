@@ -32,7 +32,7 @@ export const paywall = {
     recipes: {
       title: 'Room for every recipe',
       message:
-        'Your {{recipes}} free recipes are in use. Go Pro to keep them all, or delete some to make room.',
+        'Your {{recipes}} free recipes are in use. Go Pro to add more, or delete some to make room.',
     },
     bakeLogs: {
       title: 'Room for every loaf',

@@ -27,7 +27,7 @@ export const paywall: Translation<'paywall'> = {
   },
   reasons: {
     none: {
-      title: '让烘焙尽情发酵',
+      title: '烘焙不设限',
       message:
         '免费版可保存 {{recipes}} 份食谱、{{bakeLogs}} 篇日志和 {{starters}} 个酵种。Pro 不限数量。',
     },

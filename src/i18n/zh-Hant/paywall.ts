@@ -19,7 +19,7 @@ export const paywall: Translation<'paywall'> = {
   },
   reasons: {
     none: {
-      title: '讓烘焙盡情發酵',
+      title: '烘焙不設限',
       message:
         '免費版可儲存 {{recipes}} 份食譜、{{bakeLogs}} 篇日誌和 {{starters}} 個酵種。Pro 不限數量。',
     },
