@@ -1,6 +1,4 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -53,12 +51,8 @@ function RecipeDetail({ recipe, onDelete }: { recipe: Recipe; onDelete: () => vo
     { title: t('common.delete'), icon: Trash, isDestructive: true, onSelect: onDelete },
   ];
   const secondaryAction = isCurated
-    ? {
-        label: t('recipes.detail.saveToMine'),
-        icon: BookmarkPlus,
-        onPress: () => runAction(saveCopy),
-      }
-    : { label: t('common.edit'), icon: Pencil, onPress: () => openRecipeEditor(recipe.id) };
+    ? { label: t('recipes.detail.saveToMine'), onPress: () => runAction(saveCopy) }
+    : { label: t('common.edit'), onPress: () => openRecipeEditor(recipe.id) };
 
   return (
     <StackScreen

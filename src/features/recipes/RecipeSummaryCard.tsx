@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import type { RecipeContent } from '@/domain/recipes/recipe';
 import { estimateTotalMinutes } from '@/domain/recipes/recipeDuration';
 import { useLocalization } from '@/i18n/localization';
+import { useTheme } from '@/theme/theme';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { BreadTile } from '@/ui/illustrations/BreadIllustration';
@@ -16,8 +17,10 @@ const ILLUSTRATION_SIZE = 184;
 
 export function RecipeSummaryCard({ recipe }: { recipe: RecipeContent }): ReactNode {
   const { t, formatDuration } = useLocalization();
+  // In the dark theme a tile has too little contrast with the secondary colour.
+  const tone = useTheme().isDark ? 'surface' : 'secondary';
   return (
-    <Card tone="secondary">
+    <Card tone={tone}>
       <BreadTile
         appearance={recipe.appearance}
         size={ILLUSTRATION_SIZE}

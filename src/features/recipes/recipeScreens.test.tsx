@@ -1,4 +1,3 @@
-
 import { grantPro } from '@test/fixtures/entitlement';
 import { addRecipes } from '@test/fixtures/recipes';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';

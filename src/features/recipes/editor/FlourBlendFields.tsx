@@ -20,7 +20,7 @@ import { Section } from '@/ui/Section';
 import type { RecipeFormProps } from './recipeForm';
 import { RemoveRowButton } from './RemoveRowButton';
 
-const MIN_TYPE_WIDTH = 124;
+const MIN_TYPE_WIDTH = 160;
 const SHARE_WIDTH = 100;
 
 export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactNode {
