@@ -48,8 +48,8 @@ interface FieldGroupProps {
   values: PlanValues;
 }
 
-function isProofMainField({ retardHours, baseRecipe }: PlanValues): boolean {
-  return retardHours === 0 || baseRecipe.proofMinutes > 0;
+function isProofMainField({ retardHours, baseRecipe, isProofProposed }: PlanValues): boolean {
+  return retardHours === 0 || isProofProposed || baseRecipe.proofMinutes > 0;
 }
 
 export function MainFields({ control, values }: FieldGroupProps): ReactNode {

@@ -39,7 +39,7 @@ function getAnchorAt({ range, request }: Plan, scheduleAnchor: ScheduleAnchor): 
 }
 
 function TimeCard({ plan, values, updateValues }: PlanSectionProps): ReactNode {
-  const { t, formatDate, formatWeekdayTime } = useLocalization();
+  const { t, language, formatDate, formatWeekdayTime } = useLocalization();
   const { dateTimePicker } = useServices();
   const styles = useStyles();
   const { scheduleAnchor, anchorAt, now } = plan.request;
@@ -77,7 +77,8 @@ function TimeCard({ plan, values, updateValues }: PlanSectionProps): ReactNode {
         <Text variant="label">
           {values.anchorAt === null ? title : `${title} · ${formatDate(anchorAt, 'dayMonth')}`}
         </Text>
-        <Text variant="numberMedium">{time}</Text>
+        {/* The number font has no Chinese glyphs, and their fallback is not bold. */}
+        <Text variant={language === 'en' ? 'numberMedium' : 'title'}>{time}</Text>
         <Text isBold>{otherTime}</Text>
       </Column>
       <View style={styles.icon}>

@@ -140,7 +140,7 @@ export const planner = {
   },
   loaves: {
     title: 'Scale by loaves',
-    hint: 'Choose how many, and how big',
+    hint: 'How many, and how big',
     count: 'How many',
     weight: 'Dough for each',
     result: 'That takes {{flour}} of flour.',
