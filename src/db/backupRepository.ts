@@ -16,17 +16,19 @@ import { findEntitlement, saveEntitlement } from './entitlementRepository';
 import { getStoredSettings, updateSettings } from './settingsRepository';
 import { bakeLogs } from './tables/bakeLogs';
 import { bakes } from './tables/bakes';
+import { doughChecks } from './tables/doughChecks';
 import { feedings } from './tables/feedings';
 import { recipes } from './tables/recipes';
 import { starters } from './tables/starters';
 import { storedValues } from './tables/storedValues';
 
-export const RECORD_TABLES: Record<RecordKind, SQLiteTable & { id: SQLiteColumn }> = {
+const RECORD_TABLES: Record<RecordKind, SQLiteTable & { id: SQLiteColumn }> = {
   starters,
   feedings,
   recipes,
   bakes,
   bakeLogs,
+  doughChecks,
 };
 
 const ALL_TABLES = [...Object.values(RECORD_TABLES), storedValues];

@@ -95,6 +95,7 @@ function assertReferencesResolve(records: Records): void {
 
   assertEach('feedings', 'missingStarter', ({ starterId }) => starterIds.has(starterId));
   assertEach('bakeLogs', 'missingBake', ({ bakeId }) => bakeId === null || bakeIds.has(bakeId));
+  assertEach('doughChecks', 'missingBake', ({ bakeId }) => bakeIds.has(bakeId));
 }
 
 /** Validates every record of `content`, and throws `FileRejectedError` for the first fault. */

@@ -16,13 +16,19 @@ const envelopeSchema = z
 
 const versionSchema = z.number().int().positive();
 
+// SQLite ends a text at U+0000, which could store an empty title that no longer passes its schema.
+function removeNullCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+}
+
 function parseJson(text: string): unknown {
   if (text.trim() === '') throw new FileRejectedError({ reason: 'empty' });
   try {
-    return JSON.parse(text);
+    // A reviver makes parsing several times slower.
+    return JSON.parse(text, text.includes('\\u0000') ? removeNullCharacters : undefined);
   } catch (cause) {
     const namesFormat = Object.values(FORMAT_NAMES).some((name) => text.includes(name));
-    throw new FileRejectedError({ reason: namesFormat ? 'damaged' : 'foreign' }, { cause });
+    throw new FileRejectedError({ reason: namesFormat ? 'invalidJson' : 'foreign' }, { cause });
   }
 }
 

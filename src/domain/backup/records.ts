@@ -1,13 +1,21 @@
 import type { z } from 'zod';
 
 import { bakeSchema, type Bake } from '../bakes/bake';
+import { doughCheckSchema, type DoughCheck } from '../doughCheck/doughCheck';
 import { bakeLogSchema, listPhotoFileNames, type BakeLog } from '../journal/bakeLog';
 import { recipeSchema, type Recipe } from '../recipes/recipe';
 import { feedingSchema, type Feeding } from '../starters/feeding';
 import { starterSchema, type Starter } from '../starters/starter';
 
 /** A kind comes after the kinds that it references. */
-export const RECORD_KINDS = ['starters', 'feedings', 'recipes', 'bakes', 'bakeLogs'] as const;
+export const RECORD_KINDS = [
+  'starters',
+  'feedings',
+  'recipes',
+  'bakes',
+  'bakeLogs',
+  'doughChecks',
+] as const;
 
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
@@ -17,6 +25,7 @@ export interface RecordTypes {
   recipes: Omit<Recipe, 'source'>;
   bakes: Bake;
   bakeLogs: BakeLog;
+  doughChecks: DoughCheck;
 }
 
 export type Records = { [Kind in RecordKind]: RecordTypes[Kind][] };
@@ -30,6 +39,7 @@ export const RECORD_SCHEMAS: {
   recipes: recipeSchema.omit({ source: true }),
   bakes: bakeSchema,
   bakeLogs: bakeLogSchema,
+  doughChecks: doughCheckSchema,
 };
 
 export function createRecords(
@@ -41,6 +51,7 @@ export function createRecords(
     recipes: listRecords('recipes'),
     bakes: listRecords('bakes'),
     bakeLogs: listRecords('bakeLogs'),
+    doughChecks: listRecords('doughChecks'),
   };
 }
 
@@ -49,6 +60,7 @@ export function countRecords(records: Records): number {
 }
 
 /** The distinct photo file names that `records` refer to. */
-export function listRecordPhotos({ bakeLogs }: Records): string[] {
-  return [...new Set(bakeLogs.flatMap(listPhotoFileNames))];
+export function listRecordPhotos({ bakeLogs, doughChecks }: Records): string[] {
+  const doughPhotos = doughChecks.map(({ photoFileName }) => photoFileName);
+  return [...new Set([...bakeLogs.flatMap(listPhotoFileNames), ...doughPhotos])];
 }

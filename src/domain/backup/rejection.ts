@@ -10,7 +10,7 @@ export interface RecordLocation {
 }
 
 export type Rejection =
-  | { reason: 'empty' | 'notText' | 'foreign' | 'damaged' | 'newerVersion' }
+  | { reason: 'empty' | 'notText' | 'foreign' | 'damaged' | 'invalidJson' | 'newerVersion' }
   | { reason: 'jsonTooLarge' | 'backupTooLarge' }
   | { reason: 'unexpectedPath'; path: string }
   | { reason: 'invalidSection'; key: string }

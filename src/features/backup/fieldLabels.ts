@@ -61,6 +61,8 @@ export const FIELD_LABELS = {
   crumbRating: { key: 'journal.crumb' },
   crustRating: { key: 'journal.crust' },
   notes: { key: 'journal.notes' },
+  photoFileName: { key: 'backup.kinds.photos' },
+  result: { key: 'backup.field.result' },
   units: { key: 'settings.units' },
   tempScale: { key: 'settings.tempScale' },
   theme: { key: 'settings.theme' },

@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Camera from 'lucide-react-native/icons/camera';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import Wheat from 'lucide-react-native/icons/wheat';
@@ -13,4 +14,5 @@ export const KIND_ICONS: Record<RecordKind, Glyph> = {
   recipes: BookOpen,
   bakes: Timer,
   bakeLogs: NotebookPen,
+  doughChecks: Camera,
 };

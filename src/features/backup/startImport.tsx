@@ -85,10 +85,7 @@ export async function startImport(services: Services): Promise<void> {
   } catch (error) {
     if (!(error instanceof FileRejectedError)) throw error;
     const reason = describeRejection(localization, error.rejection);
-    await showNotice(
-      t('backup.rejection.title'),
-      `${reason}\n\n${t('backup.rejection.unchanged')}`,
-    );
+    await showNotice(t('backup.rejection.title'), t('backup.rejection.unchanged'), reason);
   } finally {
     file.close();
   }

@@ -9,13 +9,14 @@ import { bakes } from '@/db/tables/bakes';
 import { starters } from '@/db/tables/starters';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
+import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
 import { formatStarterProfile } from '@/features/starters/starterText';
 import { useLocalization, type Localization } from '@/i18n/localization';
 import type { Database } from '@/services/database';
 import { spacing } from '@/theme/tokens';
-import { Banner } from '@/ui/Banner';
 import { TouchableCard } from '@/ui/Card';
-import { BreadTile } from '@/ui/illustrations/BreadIllustration';
+import { EmptyState } from '@/ui/EmptyState';
+import { BreadIllustration, BreadTile } from '@/ui/illustrations/BreadIllustration';
 import { IllustrationTile } from '@/ui/illustrations/Illustration';
 import { JarIllustration } from '@/ui/illustrations/JarIllustration';
 import { Column } from '@/ui/layout';
@@ -31,6 +32,11 @@ const TILE_SIZE = 56;
 export type PdfSubject = BakeReference | { starterId: string };
 
 type SubjectKind = 'bakes' | 'starters';
+
+const EMPTY_ILLUSTRATIONS: Record<SubjectKind, ReactNode> = {
+  bakes: <BreadIllustration appearance={DEFAULT_RECIPE_CONTENT.appearance} size={120} />,
+  starters: <JarIllustration phase="rising" size={120} />,
+};
 
 interface SubjectItem {
   subject: PdfSubject;
@@ -124,7 +130,13 @@ export function PdfSubjectList({
             </Column>
           </TouchableCard>
         )}
-        ListEmptyComponent={<Banner message={t(`pdf.chooser.empty.${kind}`)} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={EMPTY_ILLUSTRATIONS[kind]}
+            title={t('pdf.chooser.emptyTitle')}
+            message={t(`pdf.chooser.empty.${kind}`)}
+          />
+        }
         onEndReached={() => setLimit(items.bakes.length + PAGE_SIZE)}
         contentContainerStyle={useBodyPadding()}
       />

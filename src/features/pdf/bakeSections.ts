@@ -10,6 +10,8 @@ import type { Localization } from '@/i18n/localization';
 import { html, type Html, type HtmlValue } from './html';
 import { renderCard } from './pageParts';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function renderIngredients(
   { t, formatQuantity }: Localization,
   recipe: RecipeContent,
@@ -38,7 +40,7 @@ export function renderIngredients(
 function describeFolds({ t, formatTime }: Localization, { steps }: Bake): string | null {
   const times = steps
     .filter((step) => !isPhase(step) && step.state !== 'skipped')
-    .map((fold) => formatTime(getEffectiveStartAt(fold)));
+    .map((fold) => formatTime(getEffectiveStartAt(fold)).replace(/\s/g, NO_BREAK_SPACE));
   if (times.length === 0) return null;
   return t('pdf.bake.folds', { times: times.join(t('bakes.instruction.listSeparator')) });
 }
@@ -79,7 +81,7 @@ export function renderMethod({ t }: Localization, { method }: RecipeContent): Ht
     (line, index) => html`<li><span class="number">${index + 1}</span><span>${line}</span></li>`,
   );
   if (items.length === 0) return null;
-  return html`<section>
+  return html`<section class="unbroken">
     <h2>${t('bakes.section.method')}</h2>
     <ol class="method">
       ${items}

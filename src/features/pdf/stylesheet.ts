@@ -2,7 +2,7 @@ import type { PageFormat } from '@/services/printer';
 import { lightColors as colors } from '@/theme/colors';
 
 // The print web view cannot load the app's fonts. It picks the Chinese font from `lang`.
-const BODY_FONTS = '-apple-system, Roboto, "Noto Sans", sans-serif';
+const BODY_FONTS = '-apple-system, Roboto, sans-serif';
 
 /** The app's light theme on white paper. Widths are fluid, as each platform scales differently. */
 export function createStylesheet({ width, height, margin }: PageFormat): string {
@@ -41,8 +41,10 @@ main > * { margin-top: 14px; }
 .gauge { width: 190px; }
 .tiles, .columns { display: flex; gap: 10px; break-inside: avoid; }
 .columns { gap: 12px; }
+.columns > :last-child { flex-grow: 1.25; }
+.unbroken { break-inside: avoid; }
 .tile { flex: 1; padding: 9px 13px; border-radius: 14px; background: ${colors.inset}; }
-.tile .number { font-size: 18px; }
+.tile .number { font-size: 18px; white-space: nowrap; }
 .tile .muted { font-size: 11px; }
 .notice { padding: 11px 16px; border-radius: 14px; background: ${colors.primaryTint}; break-inside: avoid; }
 .notice b { color: ${colors.primaryText}; }

@@ -18,7 +18,7 @@ export const backup = {
   },
   backup: {
     title: 'Back up with photos',
-    hint: 'Everything in one file, ready for a new phone',
+    hint: 'One file to take to a new phone',
     missingTitle_one: '{{count}} photo is missing',
     missingTitle_other: '{{count}} photos are missing',
     missingMessage:
@@ -48,7 +48,7 @@ export const backup = {
   },
   preview: {
     title: 'Import this file?',
-    summary: 'Saved {{time}}. It’s merged with what you already have.',
+    summary: 'Saved {{time}}. It will be merged with what you have.',
     added: '{{total}} new',
     updated: '{{total}} to update',
     conflictTitle_one: '{{count}} item is different on this phone',
@@ -86,6 +86,8 @@ export const backup = {
     foreign:
       'This isn’t an Ovenward backup, JSON export or recipe. CSV and PDF files can’t be imported.',
     damaged: 'The file is cut short or damaged. Try sending or downloading it again.',
+    invalidJson:
+      'The file isn’t valid JSON. It may have been cut short or mistyped, so try a fresh copy.',
     newerVersion: 'A newer Ovenward made this file. Update the app, then try again.',
     jsonTooLarge: 'The file holds more than 50 MB of data, which is the most an import can take.',
     backupTooLarge: 'This zip unpacks to more than 4 GB, which is the most a backup can hold.',
@@ -111,6 +113,7 @@ export const backup = {
       missing: 'is missing',
       empty: 'can’t be empty',
       invalid: 'has a value that Ovenward can’t use',
+      unknownValue: 'can’t be “{{value}}”',
       number: 'must be a number',
       integer: 'must be a whole number',
       tooHigh: 'can be at most {{limit}}',
@@ -137,6 +140,7 @@ export const backup = {
     startAt: 'Start',
     status: 'Status',
     strength: 'Starter strength',
+    result: 'Result',
     predictedBulk: 'Predicted bulk time',
   },
   bakeStatus: {

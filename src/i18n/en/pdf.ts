@@ -5,9 +5,10 @@ export const pdf = {
   exportedOn: 'Exported {{date}}',
   chooser: {
     label: 'What to export',
+    emptyTitle: 'Nothing to print yet',
     empty: {
-      bakes: 'No bakes to export yet. Finish one, or log a loaf in your Journal.',
-      starters: 'No starters to export yet. Add yours in Starters.',
+      bakes: 'Finish a bake, or log a loaf in your Journal.',
+      starters: 'Add your starter in Starters and log a few feedings.',
     },
   },
   bake: { timeline: 'Timeline', folds: 'Folds at {{times}}' },

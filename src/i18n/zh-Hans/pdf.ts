@@ -7,9 +7,10 @@ export const pdf: Translation<'pdf'> = {
   exportedOn: '导出于 {{date}}',
   chooser: {
     label: '导出内容',
+    emptyTitle: '还没有可导出的内容',
     empty: {
-      bakes: '还没有可导出的烘焙。先完成一次烘焙，或在日志里记一条。',
-      starters: '还没有可导出的酵种。先到“酵种”里添加一个。',
+      bakes: '先完成一次烘焙，或在日志里记一条。',
+      starters: '先到“酵种”里添加一个。',
     },
   },
   bake: { timeline: '时间线', folds: '折叠：{{times}}' },

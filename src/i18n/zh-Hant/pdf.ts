@@ -7,9 +7,10 @@ export const pdf: Translation<'pdf'> = {
   exportedOn: '匯出於 {{date}}',
   chooser: {
     label: '匯出內容',
+    emptyTitle: '還沒有可匯出的內容',
     empty: {
-      bakes: '還沒有可匯出的烘焙。先完成一次烘焙，或在日誌裡記一筆。',
-      starters: '還沒有可匯出的酵種。先到「酵種」裡新增一個。',
+      bakes: '先完成一次烘焙，或在日誌裡記一筆。',
+      starters: '先到「酵種」裡新增一個。',
     },
   },
   bake: { timeline: '時間軸', folds: '翻麵：{{times}}' },

@@ -31,6 +31,7 @@ function createDivergedTarget() {
     starters: [buildStarter({ name: 'Renamed' })],
     feedings: [buildFeeding({ id: 'own-feeding' })],
     recipes: [],
+    doughChecks: [],
     bakeLogs: [buildBakeLog({ photos: [{ fileName: 'own.jpg', caption: '' }] })],
   });
   return storeSnapshot(createTestServices(), { ...snapshot, settings: { theme: 'light' } });

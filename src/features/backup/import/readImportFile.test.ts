@@ -83,7 +83,7 @@ describe('an export', () => {
     ['foreign', () => '[1, 2]'],
     ['foreign', () => 'Title,Flour\r\nRye,500'],
     ['notText', () => Buffer.from(`\uFEFF${json}`, 'utf16le')],
-    ['damaged', () => json.slice(0, 900)],
+    ['invalidJson', () => json.slice(0, 900)],
     ['newerVersion', () => '{"format": "ovenward-export", "version": 2}'],
   ])('is rejected as %s (case %#)', async (reason, createContent) => {
     expect(await getRejection(createContent())).toEqual({ reason });
@@ -115,6 +115,7 @@ describe('a rejection', () => {
       'Feeding 1: Time has a value that Ovenward can’t use.',
       (content) => (content.feedings[0].fedAt = -1),
     ],
+    ['Recipe 1: Title can’t be empty.', (content) => (content.recipes[0].title = '\0')],
     ['Starter 1: Name can’t be empty.', (content) => (content.starters[0].name = ' ')],
     [
       'Recipe 1 (“Weekend loaf”): Flour blend must add up to 100%.',
@@ -124,9 +125,10 @@ describe('a rejection', () => {
       'Journal entry 1 (“Country loaf”): Photos has a value that Ovenward can’t use.',
       (content) => (content.bakeLogs[0].photos[0].fileName = '../a.jpg'),
     ],
+    ['Settings: Theme can’t be “sepia”.', (content) => (content.settings.theme = 'sepia')],
     [
-      'Settings: Theme has a value that Ovenward can’t use.',
-      (content) => (content.settings.theme = 'sepia'),
+      'Dough check 1 belongs to a bake that isn’t in the file.',
+      (content) => (content.doughChecks[0].bakeId = 'other'),
     ],
     ['Starter 2 is missing or unreadable.', (content) => content.starters.push(null)],
     [

@@ -5,7 +5,7 @@ import type { Localization } from '@/i18n/localization';
 
 import { FIELD_LABELS, findQuantity, isFieldName } from '../fieldLabels';
 
-const MAX_PATH_LENGTH = 80;
+const MAX_QUOTE_LENGTH = 80;
 
 function describeLocation({ t }: Localization, { kind, index, name }: RecordLocation): string {
   const noun = t(`backup.rejection.record.${kind}`);
@@ -47,6 +47,10 @@ function describeProblem(localization: Localization, issue: z.ZodIssue): string 
       return t(`backup.rejection.problem.${issue.expected}`);
     }
   }
+  if (issue.code === 'invalid_enum_value') {
+    const value = String(issue.received).slice(0, MAX_QUOTE_LENGTH);
+    return t('backup.rejection.problem.unknownValue', { value });
+  }
   const isBlendSum = issue.code === 'custom' && issue.path.at(-1) === 'flours';
   return t(`backup.rejection.problem.${isBlendSum ? 'blendSum' : 'invalid'}`);
 }
@@ -72,7 +76,7 @@ export function describeRejection(localization: Localization, rejection: Rejecti
       });
     case 'unexpectedPath':
       return t('backup.rejection.unexpectedPath', {
-        path: rejection.path.slice(0, MAX_PATH_LENGTH),
+        path: rejection.path.slice(0, MAX_QUOTE_LENGTH),
       });
     case 'invalidSection':
       return t('backup.rejection.invalidSection', { section: rejection.key });

@@ -12,6 +12,7 @@ import {
 } from '@test/fixtures/backup';
 import { buildBakeLog } from '@test/fixtures/bakeLogs';
 import { buildBake, getSaturdayAt } from '@test/fixtures/bakes';
+import { buildDoughCheck } from '@test/fixtures/doughChecks';
 import { buildRecipe } from '@test/fixtures/recipes';
 import { buildFeeding, buildStarter } from '@test/fixtures/starters';
 import { createTestServices } from '@test/testServices';
@@ -83,6 +84,13 @@ const snapshot = fc
             starterId: `s${starterIndex}`,
           }),
         ),
+      ),
+      doughChecks: bakes.map((_, index) =>
+        buildDoughCheck({
+          id: `d${index}`,
+          bakeId: `b${index}`,
+          ...(index > 0 && { result: null }),
+        }),
       ),
       recipes: recipes.map((values, index) => buildRecipe({ ...values, id: `r${index}` })),
       bakes: bakes.map(({ elapsedMs, ...values }, index) =>

@@ -1,0 +1,21 @@
+import { expect, test } from '@playwright/test';
+
+import { downloadFile, pickFile } from '../support/files';
+import { navigate, openPreview, press } from '../support/preview';
+
+test('a backup brings the journal and its photos back after Delete all data', async ({ page }) => {
+  await openPreview(page, { path: '/settings', scenario: 'sample' });
+  const backup = await downloadFile(page, /^Back up with photos/);
+  await press(page, 'Delete all data');
+  await press(page, 'Delete everything');
+  await expect(page.getByText('All data deleted')).toBeVisible();
+
+  await pickFile(page, /^Import a file/, backup);
+  await press(page, 'Import');
+
+  await expect(page.getByText('Import complete')).toBeVisible();
+  await navigate(page, '/journal/sample-log-1');
+  await expect(page.getByText('Cut after two hours')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]').last()).toBeVisible();
+  await expect(page.getByText('Photo missing')).toHaveCount(0);
+});

@@ -1,0 +1,115 @@
+import { buildBakeLog } from '@test/fixtures/bakeLogs';
+import { buildFinishedBake } from '@test/fixtures/bakes';
+import { buildFeeding, buildStarter } from '@test/fixtures/starters';
+import { createTestServices, TEST_NOW } from '@test/testServices';
+
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DAY_MS } from '@/domain/time';
+import { createLocalization } from '@/i18n/localization';
+
+import { createBakePdf } from './bakePdf';
+import { renderDocument } from './pageParts';
+import { createStarterPdf } from './starterPdf';
+
+const MARKUP = '<img src=x onerror="go()">&';
+const ESCAPED_MARKUP = '&#60;img src=x onerror=&#34;go()&#34;&#62;&#38;';
+
+function render(createContent, settings = {}) {
+  const localization = createLocalization({
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    systemPreferences: createTestServices().system.getPreferences(),
+  });
+  const page = { width: 595, height: 842, margin: 34 };
+  const html = renderDocument(localization, createContent(localization), { page, now: TEST_NOW });
+  const text = html.replace(/<style>[^<]*|<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+  return { html, text };
+}
+
+function renderBake(
+  { bake = buildFinishedBake(), bakeLog = buildBakeLog(), photos = [] },
+  settings,
+) {
+  return render((localization) => createBakePdf(localization, { bake, bakeLog }, photos), settings);
+}
+
+function renderStarter({ starter = buildStarter(), feedings = [buildFeeding()] }) {
+  return render((localization) => createStarterPdf(localization, { starter, feedings }, TEST_NOW));
+}
+
+describe('the PDF of a bake', () => {
+  it('lists the timeline with its folds', () => {
+    expect(renderBake({}).text).toContain(
+      'Sat 14:10 Bulk fermentation Folds at 14:40, 15:10, 15:40, 16:10 5 h',
+    );
+  });
+
+  it('uses the baker’s units', () => {
+    const { text } = renderBake({}, { units: 'imperial', tempScale: 'fahrenheit' });
+
+    expect(text).toContain('Bread flour 100% 17.6 oz');
+    expect(text).toContain('Room temperature 75 °F');
+  });
+
+  it.each([
+    ['zh-Hans', '主发酵'],
+    ['zh-Hant', '基礎發酵'],
+  ])('is written in %s', (language, bulkTitle) => {
+    const { html } = renderBake({}, { language });
+
+    expect(html).toContain(`<html lang="${language}">`);
+    expect(html).toContain(bulkTitle);
+  });
+
+  it('escapes every text that the baker typed', () => {
+    const extras = [{ name: MARKUP, grams: 10, placement: 'dough' }];
+
+    const { html } = renderBake({
+      bake: buildFinishedBake({ recipe: { description: MARKUP, method: MARKUP, extras } }),
+      bakeLog: buildBakeLog({ title: MARKUP, notes: MARKUP }),
+      photos: [{ dataUri: 'data:image/jpeg;base64,AA==', caption: MARKUP }],
+    });
+
+    expect(html).not.toContain('<img src=x');
+    // The title appears in the head and in the heading.
+    expect(html.split(ESCAPED_MARKUP)).toHaveLength(8);
+  });
+
+  it('has no timeline for an entry without a bake', () => {
+    expect(renderBake({ bake: null }).text).not.toContain('Timeline');
+  });
+
+  it('takes its title and conditions from a bake without an entry', () => {
+    expect(renderBake({ bakeLog: null }).text).toContain('Country loaf Hydration 75%');
+  });
+});
+
+describe('the PDF of a starter', () => {
+  it('shows the score and its parts', () => {
+    expect(renderStarter({}).text).toContain('100 Strong Rise 50 / 50 Timing 30 / 30');
+  });
+
+  it.each([
+    [20, 'Last 30 days'],
+    [40, 'Last 90 days'],
+  ])('with a feeding %i days old is charted as "%s"', (dayCount, title) => {
+    const feedings = [buildFeeding(), buildFeeding({ fedAt: TEST_NOW - dayCount * DAY_MS })];
+
+    expect(renderStarter({ feedings }).text).toContain(title);
+  });
+
+  it('has no score or chart without a feeding', () => {
+    const { html, text } = renderStarter({ feedings: [] });
+
+    expect(text).toContain('Log a first feeding');
+    expect(html).not.toMatch(/class="(gauge|chart)"/);
+  });
+
+  it('escapes the name and the notes', () => {
+    const { html } = renderStarter({
+      starter: buildStarter({ name: MARKUP }),
+      feedings: [buildFeeding({ note: MARKUP })],
+    });
+
+    expect(html).not.toContain('<img');
+  });
+});
