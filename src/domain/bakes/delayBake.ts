@@ -6,7 +6,7 @@ import { getFinishAt } from './bakeTimes';
 import { shiftStarterFeeding } from './createBake';
 import { isStepOpen, replacePhase } from './steps';
 
-export const DELAY_MINUTES = 30;
+const DELAY_MINUTES = 30;
 
 const MIN_RETARD_MINUTES = 8 * 60;
 /** A smaller slip is not worth a question. */
