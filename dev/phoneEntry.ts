@@ -16,7 +16,7 @@ const deviceServices = createDeviceServices();
 const services: DevServices = {
   ...deviceServices,
   billing: createFakeBilling(deviceServices.network),
-  doughCheckClient: createFakeDoughCheckClient(deviceServices.network),
+  doughCheckClient: createFakeDoughCheckClient(deviceServices.doughCheckClient),
 };
 
 const commands = [

@@ -27,7 +27,7 @@ export function createTestServices() {
     createId: () => randomUUID(),
     database: createTestDatabase(),
     dateTimePicker: { presentation: 'dialog', open: jest.fn(async () => null) },
-    doughCheckClient: createFakeDoughCheckClient(network),
+    doughCheckClient: createFakeDoughCheckClient(),
     files: createFakeFiles(),
     haptics: { play: jest.fn() },
     network,

@@ -1,5 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createHttpDoughCheckClient } from '@/services/httpDoughCheckClient';
+import { getReleaseSettings } from '@/services/releaseSettings';
+
 import type { PreviewServices } from '../devServices';
 import { createAdjustableClock } from './adjustableClock';
 import { createFakeBilling } from './fakeBilling';
@@ -25,7 +28,9 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     createId: randomUUID,
     database: await createPreviewDatabase(),
     dateTimePicker: createPreviewDateTimePicker(),
-    doughCheckClient: createFakeDoughCheckClient(network),
+    doughCheckClient: createFakeDoughCheckClient(
+      createHttpDoughCheckClient(getReleaseSettings().doughCheckUrl),
+    ),
     files: createPreviewFiles(),
     haptics: { play: () => undefined },
     network,

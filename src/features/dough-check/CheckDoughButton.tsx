@@ -1,5 +1,27 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 
-export function CheckDoughButton(_props: { bakeId: string }): ReactNode {
-  return null;
+import { requestPro } from '@/features/paywall/requestPro';
+import { useLocalization } from '@/i18n/localization';
+import { Button } from '@/ui/Button';
+import { runAction } from '@/ui/overlay/toast';
+
+import { getDoughCheckPath } from './doughCheckNavigation';
+
+export function CheckDoughButton({ bakeId }: { bakeId: string }): ReactNode {
+  const { t } = useLocalization();
+
+  async function openDoughCheck(): Promise<void> {
+    if (await requestPro('doughCheck')) router.navigate(getDoughCheckPath({ bakeId }));
+  }
+
+  return (
+    <Button
+      isCompact
+      icon={Camera}
+      label={t('doughCheck.open')}
+      onPress={() => runAction(openDoughCheck)}
+    />
+  );
 }

@@ -1,1 +1,57 @@
-export const doughCheck = {};
+export const doughCheck = {
+  title: 'Dough check',
+  open: 'Check dough',
+  history: 'Dough checks',
+  framing: {
+    title: 'Fill the circle',
+    message:
+      'One dough, from straight above, in good light. Keep hands and tools out of the picture.',
+  },
+  riseQuestion: 'How much has it risen?',
+  questionHint: 'Optional, and it makes the verdict much surer.',
+  pokeQuestion: 'Poke it. What does the dent do?',
+  poke: { fast: 'Springs back', slow: 'Fills slowly', none: 'Stays' },
+  consent: {
+    title: 'Send this to our server?',
+    message:
+      'Your photo goes to Ovenward’s own server with the bake’s flour weight, hydration, room temperature and progress, your answer and your language. It is analysed and dropped: nothing is kept, and no one else sees it.',
+    confirm: 'Agree and continue',
+  },
+  analysing: 'Looking at your dough…',
+  offline: 'Needs connection; photo kept, retry later',
+  failed: "Couldn't analyse, try again",
+  unsent: 'Not analysed yet',
+  unsentHint: 'Your photo is kept here, with the values from when you took it.',
+  retakeAdvice: {
+    tooDark: 'The photo is too dark. Move to a window or turn on a light.',
+    tooBlurred: 'The photo is blurred. Hold still, and tap the dough to focus.',
+    notDough: 'We couldn’t find the dough. Centre it and come closer.',
+    photoMissing: 'The photo is no longer on this phone. Take a new one.',
+  },
+  retry: 'Retry',
+  retake: 'New photo',
+  photo: 'Your dough',
+  verdict: { under: 'Underproofed', perfect: 'Perfect', over: 'Overproofed' },
+  confidence: '{{percent}} confidence',
+  asExpected: 'That’s normal this early. Your schedule still has time for it.',
+  findings: { title: 'In the photo', shape: 'Shape', surface: 'Surface', aeration: 'Aeration' },
+  nextSteps: 'What to do next',
+  basis: {
+    title: 'What this rests on',
+    time: '{{percent}} of the expected time',
+    rise: '{{percent}} rise',
+    poke: 'Poke test: {{response}}',
+    note: 'These count most. A photo alone can’t tell ready dough reliably, so it only settles close calls.',
+  },
+  action: { shape: 'Shape now', retard: 'Chill now', preheat: 'Preheat now' },
+  delete: {
+    label: 'Delete this check',
+    title: 'Delete this check?',
+    message: 'Its photo is deleted too.',
+    done: 'Check deleted',
+  },
+  unavailable: {
+    title: 'Nothing to check right now',
+    message: 'You can check a dough during bulk, the proof and the cold retard.',
+  },
+};

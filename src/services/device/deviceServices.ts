@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createHttpDoughCheckClient } from '../httpDoughCheckClient';
+import { getReleaseSettings } from '../releaseSettings';
 import type { Services } from '../services';
 import { createDeviceBilling } from './deviceBilling';
 import { createDeviceClock } from './deviceClock';
 import { createDeviceDatabase } from './deviceDatabase';
 import { createDeviceDateTimePicker } from './deviceDateTimePicker';
-import { createDeviceDoughCheckClient } from './deviceDoughCheckClient';
 import { createDeviceFiles } from './deviceFiles';
 import { createDeviceHaptics } from './deviceHaptics';
 import { createDeviceNetwork } from './deviceNetwork';
@@ -24,7 +25,7 @@ export function createDeviceServices(): Services {
     clock: createDeviceClock(),
     database: createDeviceDatabase(),
     dateTimePicker: createDeviceDateTimePicker(),
-    doughCheckClient: createDeviceDoughCheckClient(),
+    doughCheckClient: createHttpDoughCheckClient(getReleaseSettings().doughCheckUrl),
     files: createDeviceFiles(),
     haptics: createDeviceHaptics(),
     network: createDeviceNetwork(),

@@ -1,0 +1,106 @@
+import { useRef, useState } from 'react';
+
+import { findBake } from '@/db/bakeRepository';
+import { findDoughCheck } from '@/db/doughCheckRepository';
+import { doughChecks } from '@/db/tables/doughChecks';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
+import type { DoughCheck } from '@/domain/doughCheck/doughCheck';
+import { findDoughCheckFields, type DoughObservation } from '@/domain/doughCheck/doughCheckRules';
+import { pickPhotos } from '@/features/photos/pickPhotos';
+import { useRecoveredPhotos } from '@/features/photos/pickRecovery';
+import type { PhotoSource } from '@/services/photoPicker';
+import { useServices } from '@/services/ServicesProvider';
+import { runAction } from '@/ui/overlay/toast';
+import { useHaptics } from '@/ui/useHaptics';
+
+import {
+  analyzeDoughCheck,
+  createDoughCheck,
+  deleteDoughCheckWithPhoto,
+  type AnalysisFailure,
+} from './doughCheckActions';
+import { getDoughCheckPath, type DoughCheckParameters } from './doughCheckNavigation';
+import { requestUploadPermission } from './uploadConsent';
+
+export interface DoughCheckFlow {
+  /** Null until there is a photo. */
+  doughCheck: DoughCheck | null;
+  isAnalyzing: boolean;
+  failure: AnalysisFailure | null;
+  observation: DoughObservation;
+  setObservation: (observation: DoughObservation) => void;
+  submitPhoto: (source: PhotoSource) => void;
+  retry: () => void;
+  /** Deletes the unanalysed photo and returns to the framing advice. */
+  retake: () => void;
+}
+
+export function useDoughCheckFlow({
+  bakeId,
+  doughCheckId: initialId = '',
+  ...initialObservation
+}: DoughCheckParameters): DoughCheckFlow {
+  const services = useServices();
+  const { clock, database } = services;
+  const playHaptic = useHaptics();
+  const [doughCheckId, setDoughCheckId] = useState(initialId);
+  const [observation, setObservation] = useState<DoughObservation>(initialObservation);
+  const [isAnalyzing, setIsAnalyzing] = useState(false);
+  const [failure, setFailure] = useState<AnalysisFailure | null>(null);
+  const isRunning = useRef(false);
+  const doughCheck = useDatabaseQuery([doughChecks], findDoughCheck, doughCheckId);
+  const returnPath = getDoughCheckPath({ bakeId, ...observation });
+
+  /** Ignores a call while an earlier one runs, so that a double tap uploads once. */
+  function runExclusively(action: () => Promise<void>): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    runAction(() =>
+      action().finally(() => {
+        isRunning.current = false;
+        setIsAnalyzing(false);
+      }),
+    );
+  }
+
+  async function analyze(check: DoughCheck): Promise<void> {
+    setIsAnalyzing(true);
+    const newFailure = await analyzeDoughCheck(services, check);
+    setFailure(newFailure);
+    playHaptic(newFailure ? 'error' : 'success');
+  }
+
+  async function submitPickedPhoto([photoUri]: string[]): Promise<void> {
+    const bake = findBake(database, bakeId);
+    const fields = bake && findDoughCheckFields(bake, clock.getNow());
+    if (photoUri === undefined || !fields) return;
+    setIsAnalyzing(true);
+    const check = await createDoughCheck(services, {
+      bakeId,
+      photoUri,
+      fields: { ...fields, ...observation },
+    });
+    setDoughCheckId(check.id);
+    await analyze(check);
+  }
+
+  useRecoveredPhotos(returnPath, (uris) => runExclusively(() => submitPickedPhoto(uris)));
+
+  return {
+    doughCheck,
+    isAnalyzing,
+    failure,
+    observation,
+    setObservation,
+    submitPhoto: (source) =>
+      runExclusively(async () => {
+        if (!(await requestUploadPermission(database))) return;
+        await submitPickedPhoto(await pickPhotos(services, { source, maxCount: 1, returnPath }));
+      }),
+    retry: () =>
+      runExclusively(async () => {
+        if (doughCheck && (await requestUploadPermission(database))) await analyze(doughCheck);
+      }),
+    retake: () => runAction(() => doughCheck && deleteDoughCheckWithPhoto(services, doughCheck)),
+  };
+}

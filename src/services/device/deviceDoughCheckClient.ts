@@ -1,5 +1,0 @@
-import type { DoughCheckClient } from '../doughCheckClient';
-
-export function createDeviceDoughCheckClient(): DoughCheckClient {
-  return {};
-}
