@@ -7,19 +7,11 @@ import { clear } from 'idb-keyval';
 import { createElement } from 'react';
 
 import type { PreviewServices } from './devServices';
+import { launchParameters } from './launchParameters';
 import { createPreviewSections } from './menu/previewSections';
 import { PreviewRoot } from './PreviewRoot';
 import { scenarios } from './scenarios/scenarios';
 import { createPreviewServices } from './services/previewServices';
-
-/** Removes the parameter from the address, so that a reload keeps the data and the clock. */
-function takeUrlParameter(name: string): string | null {
-  const url = new URL(location.href);
-  const value = url.searchParams.get(name);
-  url.searchParams.delete(name);
-  history.replaceState(null, '', url);
-  return value;
-}
 
 /** `names` is a comma-separated list of scenarios, applied in order. */
 async function applyScenarios(services: PreviewServices, names: string): Promise<void> {
@@ -33,8 +25,7 @@ async function applyScenarios(services: PreviewServices, names: string): Promise
 }
 
 async function startPreview(): Promise<PreviewServices> {
-  const scenarioNames = takeUrlParameter('scenario');
-  const now = takeUrlParameter('now');
+  const { scenarioNames, now } = launchParameters;
   if (scenarioNames !== null) {
     localStorage.clear();
     await clear();

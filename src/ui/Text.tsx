@@ -19,10 +19,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:g|oz|d|h|min|s|[ap]m)\b|[°克盎天小分秒])/gi;
+const INSIDE_CHINESE_UNIT = /(?<=\u00a0[盎小分])(?=[司时時钟鐘])/g;
 
-/** Keeps a number on the same line as its unit. */
+/** Keeps a number on the same line as its whole unit, with a no-break space and a word joiner. */
 function joinUnits(children: ReactNode): ReactNode {
-  return typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '\u00a0') : children;
+  if (typeof children !== 'string') return children;
+  return children.replace(SPACE_BEFORE_UNIT, '\u00a0').replace(INSIDE_CHINESE_UNIT, '\u2060');
 }
 
 export function useTextStyle(variant: TextVariant, color?: ColorName, isBold = false): TextStyle {
