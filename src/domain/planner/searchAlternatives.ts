@@ -1,8 +1,13 @@
 import { calculateSchedule } from '../schedule/schedule';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { listUnavailablePeriods, type TimeRange } from './availability';
-import { listTasks } from './conflicts';
-import { calculatePlanRange, getEarliestStartAt, type PlanRequest } from './planRequest';
+import { listTasks, type Task } from './conflicts';
+import {
+  calculatePlanRange,
+  getEarliestStartAt,
+  type PlanRequest,
+  type ScheduleAnchor,
+} from './planRequest';
 import { PROPOSED_PROOF_MINUTES } from './proofProposal';
 
 export interface Alternative extends TimeRange {
@@ -27,6 +32,12 @@ interface Grid {
 const MAX_PLAN_MS = 74 * HOUR_MS;
 const MAX_START_OFFSET_MS = 12 * HOUR_MS;
 const MAX_FALLBACK_OFFSET_MS = 36 * HOUR_MS;
+
+/** The tasks whose distance from the anchor depends on neither the starter nor the retard. */
+const ANCHORED_TASK_KINDS: Record<ScheduleAnchor, Task['kind'][]> = {
+  start: ['mix', 'bulk'],
+  finish: ['preheat', 'bake', 'finish'],
+};
 
 function listSequence(first: number, last: number, step: number): number[] {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
@@ -74,6 +85,17 @@ function listGridPeriods(request: PlanRequest, grid: Grid): TimeRange[] {
   });
 }
 
+/** Drops the offsets at which an anchored task has a conflict: no plan can use them. */
+function listUsableOffsets(request: PlanRequest, grid: Grid, periods: TimeRange[]): number[] {
+  const { startAt } = calculatePlanRange(request);
+  const anchoredTasks = listTasks(calculateSchedule(request.input, 0)).filter(({ kind }) =>
+    ANCHORED_TASK_KINDS[request.scheduleAnchor].includes(kind),
+  );
+  return grid.anchorOffsetsMs.filter(
+    (offsetMs) => !hasConflict(anchoredTasks, startAt + offsetMs, periods),
+  );
+}
+
 /**
  * The conflict-free plan on `grid` with the smallest change in starter, then in the anchor time,
  * then in start time, then in retard.
@@ -83,6 +105,9 @@ function findBestPlan(request: PlanRequest, grid: Grid): Alternative | null {
   const ownStartAt = calculatePlanRange(request).startAt;
   const earliestStartAt = getEarliestStartAt(request.now);
   const periods = listGridPeriods(request, grid);
+  const offsetsMs = listUsableOffsets(request, grid, periods);
+  if (offsetsMs.length === 0) return null;
+
   const getStarterChange = (pct: number): number => Math.abs(pct - ownInput.starterPct);
   // Excludes the part that follows from moving the anchor.
   const getStartChange = (plan: Alternative): number =>
@@ -102,7 +127,7 @@ function findBestPlan(request: PlanRequest, grid: Grid): Alternative | null {
       const range = calculatePlanRange({ input, scheduleAnchor, anchorAt });
       if (grid.isStartFixed && range.startAt !== ownStartAt) continue;
       const tasks = listTasks(calculateSchedule(input, 0));
-      for (const offsetMs of grid.anchorOffsetsMs) {
+      for (const offsetMs of offsetsMs) {
         if (bestPlan && Math.abs(offsetMs) > Math.abs(bestPlan.anchorAt - anchorAt)) break;
         const startAt = range.startAt + offsetMs;
         if (startAt < earliestStartAt || hasConflict(tasks, startAt, periods)) continue;
