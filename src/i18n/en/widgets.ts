@@ -47,7 +47,7 @@ export const widgets = {
   },
   lockScreen: {
     title: 'Lock Screen',
-    message: 'The next step sits beside the clock, all day and all night.',
+    message: 'The next step, right beside the clock.',
     steps:
       'Touch and hold your Lock Screen, then tap Customise.\nTap the space under the clock.\nFind Ovenward and pick a shape.',
   },

@@ -49,7 +49,7 @@ export const widgets: Translation<'widgets'> = {
   },
   lockScreen: {
     title: '锁定屏幕',
-    message: '下一步就在时钟旁边，白天夜里都看得到。',
+    message: '下一步，就在时钟旁边。',
     steps: '长按锁定屏幕，再轻点“自定”。\n轻点时钟下方的区域。\n找到 Ovenward，选一种样式。',
   },
   failed: { title: '小组件没能更新', message: '它们可能还显示之前的步骤。你的烘焙不受影响。' },

@@ -49,7 +49,7 @@ export const widgets: Translation<'widgets'> = {
   },
   lockScreen: {
     title: '鎖定畫面',
-    message: '下一步就在時鐘旁邊，白天晚上都看得到。',
+    message: '下一步，就在時鐘旁邊。',
     steps: '按住鎖定畫面，再點一下「自訂」。\n點一下時鐘下方的區域。\n找到 Ovenward，選擇樣式。',
   },
   failed: { title: '小工具沒有更新成功', message: '它們可能還顯示先前的步驟。你的烘焙不受影響。' },

@@ -51,7 +51,7 @@ function LiveActivityPreview({ entry }: { entry: WidgetEntry }): ReactNode {
         <Row>
           <Column fills>
             <PreviewText variant="caption" tint={text}>
-              {nextRow && `${nextRow.label} ${nextRow.time}`}
+              {nextRow && `${nextRow.label} · ${nextRow.time}`}
             </PreviewText>
           </Column>
           <PreviewText variant="caption" isBold tint={text}>

@@ -63,7 +63,7 @@ export function LockScreenPreview({ entry }: { entry: WidgetEntry }): ReactNode 
         <PreviewText variant="numberDisplay" tint={tint}>
           {`${hour}:${String(clock.getMinutes()).padStart(2, '0')}`}
         </PreviewText>
-        <Row gap="gutter">
+        <Row gap="xl">
           <Column gap="none">
             <Row gap="xs">
               <PreviewSymbol symbol={content.symbol} tint={tint} />

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -20,6 +20,9 @@ import { Column } from '@/ui/layout';
 import { Text, type TextProps } from '@/ui/Text';
 
 // A preview is a picture of a widget, so its text keeps its size and it has one accessible label.
+
+/** Previews are laid out at this width or more, and scaled down to fit a narrower phone. */
+const MIN_LAYOUT_WIDTH = 360;
 
 const GLYPHS: Record<WidgetSymbol, Glyph> = {
   timer: Timer,
@@ -46,7 +49,32 @@ export function formatSystemTimer({ at, content: { countdown } }: WidgetEntry): 
 }
 
 export function PreviewText({ tint, ...props }: TextProps & { tint: string }): ReactNode {
-  return <Text allowFontScaling={false} numberOfLines={1} style={{ color: tint }} {...props} />;
+  const style = [{ color: tint }, props.variant === 'label' && { letterSpacing: 0.3 }];
+  return <Text allowFontScaling={false} numberOfLines={1} style={style} {...props} />;
+}
+
+function ScaledToFit({ children }: { children: ReactNode }): ReactNode {
+  const [availableWidth, setAvailableWidth] = useState(MIN_LAYOUT_WIDTH);
+  const [contentHeight, setContentHeight] = useState(0);
+  const width = Math.max(availableWidth, MIN_LAYOUT_WIDTH);
+  const scale = availableWidth / width;
+  return (
+    <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
+      <Column
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        style={{
+          width,
+          padding: spacing.md,
+          transform: [{ scale }],
+          transformOrigin: 'top left',
+          // A transform leaves the layout size unchanged.
+          marginBottom: contentHeight * (scale - 1),
+        }}
+      >
+        {children}
+      </Column>
+    </View>
+  );
 }
 
 interface PreviewSymbolProps {
@@ -99,7 +127,7 @@ export function Wallpaper({ color, content, children }: WallpaperProps): ReactNo
           <Circle cx={2} cy={84} r={42} fill={colors.trackOnFill} opacity={0.22} />
         </Svg>
       </View>
-      {children}
+      <ScaledToFit>{children}</ScaledToFit>
     </Column>
   );
 }
@@ -107,7 +135,6 @@ export function Wallpaper({ color, content, children }: WallpaperProps): ReactNo
 const useStyles = createThemedStyles(({ colors }) => ({
   wallpaper: {
     overflow: 'hidden',
-    padding: spacing.md,
     borderRadius: radius.sheet,
     borderWidth: borderWidth.outline,
     borderColor: colors.outline,

@@ -48,7 +48,7 @@ export function LiveActivityLayout(
   const nextRow = content.rows[0];
   const footnote = context.isStale
     ? props.staleHint
-    : nextRow && `${nextRow.label} ${nextRow.time}`;
+    : nextRow && `${nextRow.label} · ${nextRow.time}`;
 
   const styleText = (size: number): ReturnType<typeof font>[] => [
     font({ size, weight: 'bold', design: 'rounded' }),
