@@ -173,21 +173,21 @@ describe('the chart', () => {
   it('reads out the previous peak on a decrement', async () => {
     await renderStarter([TODAY, { ...EARLIER, fedAt: getSaturdayAt('08:10') - DAY_MS }]);
 
-    await performAccessibilityAction(screen.getByRole('slider'), 'decrement');
+    await performAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: 'Yesterday 08:10, 1.5×, 8 h',
     });
   });
 
   it('extends to 90 days with hydration after a purchase', async () => {
     await renderStarter([TODAY, { ...EARLIER, fedAt: getSaturdayAt('08:10') - 60 * DAY_MS }]);
-    expect(screen.getByRole('slider', { name: /^Chart of 1 peak\./ })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /^Chart of 1 peak\./ })).toBeOnTheScreen();
 
     await press(/^Unlock 90 days/);
     await press('Subscribe');
 
-    expect(screen.getByRole('slider', { name: /^Chart of 2 peaks\./ })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /^Chart of 2 peaks\./ })).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Hydration' })).toBeChecked();
   });
 });

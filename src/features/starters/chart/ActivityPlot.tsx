@@ -113,7 +113,8 @@ export function ActivityPlot({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS does not map role="slider" to the trait that enables increment and decrement.
+        accessibilityRole="adjustable"
         aria-label={formatChartSummary(localization, chart)}
         aria-valuetext={[time, rise, duration, showsHydration && hydration]
           .filter(Boolean)
