@@ -9,9 +9,9 @@ import initSqlJs from 'sql.js';
 import { mergeSnapshot } from '@/db/backupRepository';
 import { saveEntitlement } from '@/db/entitlementRepository';
 import { applyMigrations } from '@/db/migrate';
-import { serializeExportFile } from '@/domain/backup/exportFile';
 import { FORMAT_VERSION } from '@/domain/backup/fileFormat';
 import { ignoreProgress } from '@/domain/backup/progress';
+import { serializeExportFile } from '@/domain/backup/snapshot';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createDatabase } from '@/services/database';
 

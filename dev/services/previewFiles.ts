@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { Files } from '@/services/files';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { createMemoryFile } from './memoryFile';
 

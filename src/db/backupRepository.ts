@@ -1,7 +1,6 @@
 import { count, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Snapshot } from '@/domain/backup/exportFile';
 import { BATCH_SIZE, splitIntoBatches, type ReportProgress } from '@/domain/backup/progress';
 import {
   createRecords,
@@ -9,6 +8,7 @@ import {
   RECORD_SCHEMAS,
   type RecordKind,
 } from '@/domain/backup/records';
+import type { Snapshot } from '@/domain/backup/snapshot';
 import { calculateSum } from '@/domain/math';
 import type { Database } from '@/services/database';
 

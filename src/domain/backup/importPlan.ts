@@ -1,6 +1,5 @@
 import { settingsSchema, type Settings } from '../settings';
 import { canCreate, type LimitedResource } from '../tier';
-import type { Snapshot } from './exportFile';
 import { BATCH_SIZE, type ReportProgress } from './progress';
 import {
   countRecords,
@@ -10,6 +9,7 @@ import {
   type Records,
   type RecordTypes,
 } from './records';
+import type { Snapshot } from './snapshot';
 
 /** What an import does with a record or a setting that differs from the stored one. */
 export type ConflictPolicy = 'replace' | 'keep';

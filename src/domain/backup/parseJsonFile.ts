@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import type { Recipe } from '../recipes/recipe';
-import { parseExportFile, type ExportFile } from './exportFile';
 import { FORMAT_NAMES, FORMAT_VERSION } from './fileFormat';
 import type { ReportProgress } from './progress';
 import { parseRecipeFile } from './recipeFile';
 import { FileRejectedError } from './rejection';
+import { parseExportFile, type ExportFile } from './snapshot';
+import type { Recipe } from '../recipes/recipe';
 
 export type JsonFile =
   { type: 'export'; exportFile: ExportFile } | { type: 'recipe'; recipe: Recipe };

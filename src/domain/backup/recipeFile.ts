@@ -1,6 +1,6 @@
-import { recipeContentSchema, recipeSchema, type Recipe } from '../recipes/recipe';
 import { FORMAT_NAMES, FORMAT_VERSION } from './fileFormat';
 import { parseRecord } from './rejection';
+import { recipeContentSchema, recipeSchema, type Recipe } from '../recipes/recipe';
 
 export function serializeRecipeFile(recipe: Recipe): string {
   const content = { format: FORMAT_NAMES.recipe, version: FORMAT_VERSION, recipe };

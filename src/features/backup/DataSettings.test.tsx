@@ -1,5 +1,3 @@
-import { screen } from 'expo-router/testing-library';
-
 import {
   buildSnapshot,
   exportBackup,
@@ -13,6 +11,7 @@ import { addRecipes, buildRecipe } from '@test/fixtures/recipes';
 import { buildStarter } from '@test/fixtures/starters';
 import { advanceTimers, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { screen } from 'expo-router/testing-library';
 
 import { saveBake } from '@/db/bakeRepository';
 import { findEntitlement } from '@/db/entitlementRepository';

@@ -2,12 +2,11 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { Paths } from '@test/fakes/fakeFileHandles';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-
-import { Paths } from '@test/fakes/fakeFileHandles';
 
 import { createDeviceFiles } from './deviceFiles';
 import { createDevicePrinter } from './devicePrinter';

@@ -1,9 +1,8 @@
-import { strFromU8, unzipSync } from 'fflate';
-import { parse } from 'papaparse';
-
 import { buildSnapshot, exportJson, storeSnapshot } from '@test/fixtures/backup';
 import { insertStarter } from '@test/fixtures/starters';
 import { createTestServices } from '@test/testServices';
+import { strFromU8, unzipSync } from 'fflate';
+import { parse } from 'papaparse';
 
 import { createTitledFileName } from '@/domain/backup/fileNames';
 import { ignoreProgress } from '@/domain/backup/progress';

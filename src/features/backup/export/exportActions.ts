@@ -11,10 +11,10 @@ import { runAction } from '@/ui/overlay/toast';
 import { KIND_ICONS } from '../kindIcons';
 import { runWithProgress } from '../runWithProgress';
 import { showNotice } from '../showNotice';
-import { ZipLimitError } from '../zip/writeZip';
 import { CSV_KINDS } from './csvColumns';
 import { writeCsvArchive, writeCsvFile } from './writeCsv';
 import { writeBackup, writeJsonExport } from './writeExport';
+import { ZipLimitError } from '../zip/writeZip';
 
 /** Like `runAction`, with the advice that suits a file that could not be written. */
 export function runFileAction(action: () => unknown): void {

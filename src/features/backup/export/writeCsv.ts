@@ -9,8 +9,8 @@ import { getLocalization } from '@/i18n/localization';
 import type { AppendBytes, OutputFile } from '@/services/files';
 import type { Services } from '@/services/services';
 
-import { writeZip } from '../zip/writeZip';
 import { createCsvColumns, CSV_KINDS, type CsvCell, type CsvKind } from './csvColumns';
+import { writeZip } from '../zip/writeZip';
 
 // Without a byte-order mark, Excel reads UTF-8 in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,11 +1,11 @@
 import { strToU8 } from 'fflate';
 
 import { readSnapshot } from '@/db/backupRepository';
-import { serializeExportFile, type ExportFile } from '@/domain/backup/exportFile';
 import { BACKUP_PATHS } from '@/domain/backup/fileFormat';
 import { createDatedFileName } from '@/domain/backup/fileNames';
 import { scaleProgress, type ReportProgress } from '@/domain/backup/progress';
 import { listRecordPhotos } from '@/domain/backup/records';
+import { serializeExportFile, type ExportFile } from '@/domain/backup/snapshot';
 import type { AppendBytes, OutputFile } from '@/services/files';
 import type { Services } from '@/services/services';
 

@@ -1,6 +1,5 @@
 import { mergeSnapshot, readSnapshot } from '@/db/backupRepository';
 import { addDeletionCandidates, removeDeletionCandidates } from '@/db/photoDeletionRepository';
-import type { ExportFile } from '@/domain/backup/exportFile';
 import {
   mergeRecords,
   planImport,
@@ -10,6 +9,7 @@ import {
 } from '@/domain/backup/importPlan';
 import { scaleProgress, type ReportProgress } from '@/domain/backup/progress';
 import { listRecordPhotos } from '@/domain/backup/records';
+import type { ExportFile } from '@/domain/backup/snapshot';
 import { deleteUnusedPhotos } from '@/features/journal/photoCleanup';
 import type { Services } from '@/services/services';
 

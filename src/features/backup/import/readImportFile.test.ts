@@ -1,5 +1,3 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
-
 import {
   buildSnapshot,
   createPhotoBytes,
@@ -10,6 +8,7 @@ import {
 } from '@test/fixtures/backup';
 import { buildRecipe } from '@test/fixtures/recipes';
 import { createTestServices } from '@test/testServices';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { ignoreProgress } from '@/domain/backup/progress';
 import { serializeRecipeFile } from '@/domain/backup/recipeFile';

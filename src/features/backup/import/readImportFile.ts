@@ -4,8 +4,8 @@ import { scaleProgress, type ReportProgress } from '@/domain/backup/progress';
 import { FileRejectedError } from '@/domain/backup/rejection';
 import type { InputFile } from '@/services/files';
 
-import { isZip, readChunks, readZipEntry } from '../zip/readZip';
 import { openBackup, type PhotoSource } from './openBackup';
+import { isZip, readChunks, readZipEntry } from '../zip/readZip';
 
 /** `photos` is null for a plain JSON file. */
 export type ImportFile = JsonFile & { photos: PhotoSource | null };

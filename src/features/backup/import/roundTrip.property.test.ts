@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import {
   buildSnapshot,
   exportBackup,
@@ -16,6 +14,7 @@ import { buildDoughCheck } from '@test/fixtures/doughChecks';
 import { buildRecipe } from '@test/fixtures/recipes';
 import { buildFeeding, buildStarter } from '@test/fixtures/starters';
 import { createTestServices } from '@test/testServices';
+import fc from 'fast-check';
 
 import { countItems } from '@/domain/backup/importPlan';
 import { serializeRecipeFile } from '@/domain/backup/recipeFile';
