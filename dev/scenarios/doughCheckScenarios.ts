@@ -16,6 +16,18 @@ const DOUGH_PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" hei
     <circle cx="520" cy="280" r="11"/><circle cx="300" cy="520" r="13"/><circle cx="630" cy="550" r="10"/>
   </g></svg>`;
 
+async function renderDoughPhoto(): Promise<string> {
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(DOUGH_PHOTO_SVG)}`;
+  await image.decode();
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: image.width,
+    height: image.height,
+  });
+  canvas.getContext('2d')?.drawImage(image, 0, 0);
+  return canvas.toDataURL('image/jpeg');
+}
+
 /** A bake in bulk with the check `sample-check`. A null verdict leaves it unanalysed. */
 function createScenario(verdict: Verdict | null, elapsedMin = 330): Scenario {
   return async (services) => {
@@ -24,10 +36,7 @@ function createScenario(verdict: Verdict | null, elapsedMin = 330): Scenario {
     const fields = findDoughCheckFields(bake, createdAt);
     if (!fields) throw new RangeError(`The dough is not fermenting at elapsedMin ${elapsedMin}`);
     const photoFileName = 'sample-check.jpg';
-    await services.photoStorage.importPhoto(
-      `data:image/svg+xml,${encodeURIComponent(DOUGH_PHOTO_SVG)}`,
-      photoFileName,
-    );
+    await services.photoStorage.importPhoto(await renderDoughPhoto(), photoFileName);
     saveDoughCheck(services.database, {
       id: 'sample-check',
       bakeId: bake.id,

@@ -1,10 +1,12 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import i18next, { type TFunction } from 'i18next';
 
 import { en } from '@/i18n/en/catalogue';
 import { zhHans } from '@/i18n/zh-Hans/catalogue';
 import { zhHant } from '@/i18n/zh-Hant/catalogue';
 
+import { listAccessibilityViolations, listLayoutViolations } from './audit';
+import { scaleText } from './largeText';
 import { openPreview, type PreviewOptions } from './preview';
 
 const VARIANTS = {
@@ -13,6 +15,7 @@ const VARIANTS = {
   'zh-Hans': { width: 430, height: 932, locale: 'zh-CN', colorScheme: 'light', catalogue: zhHans },
   'zh-Hant': { width: 320, height: 680, locale: 'zh-TW', colorScheme: 'dark', catalogue: zhHant },
   narrow: { width: 320, height: 680, locale: 'en-US', colorScheme: 'light', catalogue: en },
+  'large-text': { width: 390, height: 844, locale: 'en-US', colorScheme: 'light', catalogue: en },
 };
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
@@ -24,7 +27,7 @@ interface ScreenshotOptions extends PreviewOptions {
   arrange?: (page: Page, t: TFunction) => Promise<unknown>;
 }
 
-/** Writes screenshots/NAME.VARIANT.png for each variant. */
+/** Writes screenshots/NAME.VARIANT.png for each variant, and audits what it shows. */
 export function defineScreenshot(name: string, { height, arrange, ...options }: ScreenshotOptions) {
   for (const [variantName, { locale, colorScheme, catalogue, ...size }] of Object.entries(
     VARIANTS,
@@ -42,11 +45,21 @@ export function defineScreenshot(name: string, { height, arrange, ...options }: 
           interpolation: { escapeValue: false },
         });
 
+        page.on('pageerror', (error) => expect.soft(error).toBeUndefined());
+
         await openPreview(page, options);
         await arrange?.(page, t);
         // Lists measure their rows and images decode after the first paint.
         await page.waitForTimeout(400);
+        if (variantName === 'large-text') {
+          await scaleText(page, 2);
+          await page.waitForTimeout(400);
+        }
         await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+
+        expect.soft(await listLayoutViolations(page)).toEqual([]);
+        if (variantName === colorScheme)
+          expect(await listAccessibilityViolations(page)).toEqual([]);
       });
     });
   }

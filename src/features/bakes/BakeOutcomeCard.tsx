@@ -10,7 +10,7 @@ import { JarIllustration } from '@/ui/illustrations/JarIllustration';
 import { Row } from '@/ui/layout';
 import { StatTile } from '@/ui/StatTile';
 
-import { Confetti } from './Confetti';
+import { Confetti } from '@/ui/Confetti';
 
 /** Heads a bake that is finished or cancelled. */
 export function BakeOutcomeCard({ bake, now }: { bake: Bake; now: number }): ReactNode {

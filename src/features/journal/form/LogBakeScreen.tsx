@@ -22,7 +22,7 @@ import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Text } from '@/ui/Text';
 
-import { Confetti } from '../../bakes/Confetti';
+import { Confetti } from '@/ui/Confetti';
 import type { LogBakeTarget } from '../journalNavigation';
 import { MissingEntryScreen } from '../MissingEntryScreen';
 import { RatingControl } from '../RatingControl';
