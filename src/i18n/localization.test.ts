@@ -80,7 +80,7 @@ it('follows a 12-hour system clock', () => {
 });
 
 it('uses the Chinese plural for a count of 1', () => {
-  expect(localize({ language: 'zh-Hant' }).t('common.yield.loaf', { count: 1 })).toBe('1 顆麵包');
+  expect(localize({ language: 'zh-Hant' }).t('common.yield.loaf', { count: 1 })).toBe('1 個麵包');
 });
 
 it('treats interpolated text as text', () => {

@@ -35,7 +35,7 @@ export const zhHans: Messages = {
     shapeSoon: (minutes) => `在 ${minutes} 分钟内整形，动作要轻，留住气体。`,
     shapeNow: '现在就整形，台面多撒些手粉，手法要轻。',
     shortenProof: '整形后马上冷藏，或把室温下的最后发酵缩短到 30 分钟。',
-    rescue: '如果面团撑不住形状，就放进吐司模烤，或改做佛卡夏。',
+    rescue: '如果面团撑不住形状，就放进吐司盒烤，或改做佛卡夏。',
     divideBatch: '面团量大，降温慢，冷藏时把各个面团隔开放。',
   },
   proof: {
@@ -47,7 +47,7 @@ export const zhHans: Messages = {
     scoreShallow: '轻轻倒扣出来，割包要浅，或者不割，以免塌陷。',
   },
   retard: {
-    keepChilling: '继续冷藏。冷藏发酵的时间还早，没发好是正常的。',
+    keepChilling: '继续冷藏。冷藏发酵才开始不久，没发好是正常的。',
     warmUpLater: (minutes) => `到了烘烤时间如果仍然紧实，先在室温下放 ${minutes} 分钟。`,
     warmUpNow: (minutes) => `冷面团几乎不再膨胀，烤前先取出盖好，在室温下放 ${minutes} 分钟。`,
     signs: '冷面团即使发好了，摸起来也偏硬。主要看它是否微微鼓起。',
@@ -67,5 +67,5 @@ export const zhHans: Messages = {
     cool: '厨房偏凉，换个暖和的地方会发得快些。',
     warm: '厨房偏热，面团很快就会发过头，要多留意。',
   },
-  photoOnlyCaution: '只凭照片只能粗略猜测，请以膨胀幅度和按压测试为准。',
+  photoOnlyCaution: '只凭照片只能粗略猜测，请以涨幅和指压测试为准。',
 };

@@ -6,7 +6,7 @@ export const zhHant: Messages = {
     domed: '頂部看起來飽滿隆起。',
     rounded: '頂部看起來微微鼓起。',
     flat: '頂部看起來比較平。',
-    flatAndWet: '頂部看起來比較平，高水量的麵團這樣很正常。',
+    flatAndWet: '頂部看起來比較平，高含水量的麵團這樣很正常。',
   },
   edge: {
     even: '邊緣清楚平整。',
@@ -16,8 +16,8 @@ export const zhHant: Messages = {
   surface: {
     smooth: '表面光滑有張力，沒有看到撕裂。',
     textured: '表面略有紋路，表皮仍然完整。',
-    wrinkled: '表面有皺紋或摺痕。可能是表皮鬆弛，也可能是收口或剛翻面留下的痕跡。',
-    torn: '表面粗糙，有像是撕裂的深色縫隙。穀粒和裂開的手粉看起來也會這樣。',
+    wrinkled: '表面有皺紋或摺痕。可能是表皮鬆弛，也可能是收口或剛翻麵留下的痕跡。',
+    torn: '表面粗糙，有像是撕裂的深色縫隙。種籽和裂開的手粉看起來也會這樣。',
   },
   bubbles: {
     none: '表面幾乎看不到氣泡。手粉或緊繃的表皮可能會遮住氣泡。',
@@ -37,7 +37,7 @@ export const zhHant: Messages = {
     shapeNow: '現在就整形，工作檯多撒些手粉，手法要輕。',
     shortenProof: '整形後馬上冷藏，或把室溫下的最後發酵縮短到 30 分鐘。',
     rescue: '如果麵團撐不住形狀，就放進吐司模烤，或改做佛卡夏。',
-    divideBatch: '麵團量大，降溫比較慢，冷藏時每顆之間要留點空間。',
+    divideBatch: '麵團量大，降溫比較慢，冷藏時麵團之間要留點空間。',
   },
   proof: {
     wait: (minutes) => `蓋好，讓最後發酵再進行 ${minutes} 分鐘，然後重新檢查。`,
@@ -48,10 +48,10 @@ export const zhHant: Messages = {
     scoreShallow: '輕輕倒扣出來，割線要淺，或乾脆不割，以免消氣。',
   },
   retard: {
-    keepChilling: '繼續冷藏。冷藏發酵的時間還早，還沒發好是正常的。',
-    warmUpLater: (minutes) => `到了烘烤時間如果還是很緊實，先在室溫回溫 ${minutes} 分鐘。`,
+    keepChilling: '繼續冷藏。冷藏發酵才開始不久，還沒發好是正常的。',
+    warmUpLater: (minutes) => `到了烘烤時間如果還是很緊實，先在室溫下回溫 ${minutes} 分鐘。`,
     warmUpNow: (minutes) =>
-      `冰的麵團幾乎不會再長大，烤之前先取出蓋好，在室溫回溫 ${minutes} 分鐘。`,
+      `冰的麵團幾乎不會再膨脹，烤之前先取出蓋好，在室溫下回溫 ${minutes} 分鐘。`,
     signs: '冰的麵團就算發好了，摸起來也偏硬。主要看它有沒有微微膨起。',
     bakeFromCold: '預熱 45 分鐘，從冰箱取出後直接割線進爐。',
     canWait: '不用急：再冷藏幾個小時也沒問題，只是酸味會明顯一點。',
@@ -69,5 +69,5 @@ export const zhHant: Messages = {
     cool: '廚房偏涼，換個溫暖的地方會發得快一點。',
     warm: '廚房偏熱，麵團很快就會發過頭，要多留意。',
   },
-  photoOnlyCaution: '只看照片只能粗略猜測，請以膨脹程度和指壓測試為準。',
+  photoOnlyCaution: '只看照片只能粗略猜測，請以膨脹幅度和指壓測試為準。',
 };

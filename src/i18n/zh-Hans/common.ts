@@ -65,7 +65,7 @@ export const common: Translation<'common'> = {
     hydration: '含水量',
     totalHydration: '总含水量',
     totalDough: '面团总重',
-    topping: '表面装饰',
+    topping: '表面用料',
     autolyse: '水合',
     folds: '折叠次数',
     proof: '最后发酵',
@@ -79,10 +79,10 @@ export const common: Translation<'common'> = {
     baguette_other: '{{count}} 根',
     pan_other: '{{count}} 盘',
     roll_other: '{{count}} 个小面包',
-    piece_other: '{{count}} 份',
+    piece_other: '{{count}} 个',
   },
   failure: {
-    databaseTitle: '没能载入你的记录',
+    databaseTitle: '没能加载你的记录',
     databaseMessage:
       '没有任何内容被删除。请清理一些手机存储空间，看看 Ovenward 是否有更新，然后再试一次。',
     renderTitle: '这个页面没发起来',

@@ -33,7 +33,7 @@ export const doughCheck: Translation<'doughCheck'> = {
   retake: '重新拍摄',
   photo: '你的面团',
   verdict: { under: '发酵不足', perfect: '恰到好处', over: '发酵过度' },
-  confidence: '把握 {{percent}}',
+  confidence: '可信度 {{percent}}',
   asExpected: '时间还早，这很正常。按原计划继续就好。',
   findings: { title: '照片里看到的', shape: '形状', surface: '表面', aeration: '气泡' },
   nextSteps: '接下来怎么做',
@@ -42,7 +42,7 @@ export const doughCheck: Translation<'doughCheck'> = {
     time: '已过预计时间的 {{percent}}',
     rise: '涨了 {{percent}}',
     poke: '指压测试：{{response}}',
-    note: '判断主要看这些。单凭照片无法可靠地看出是否发好，所以照片只在难以取舍时起作用。',
+    note: '判断主要看这些。单凭照片无法可靠地看出是否发好，所以照片只在难以判断时起作用。',
   },
   action: { shape: '现在整形', retard: '现在冷藏', preheat: '现在预热' },
   delete: {

@@ -2,14 +2,14 @@ import type { Translation } from '../translation';
 
 export const journal: Translation<'journal'> = {
   title: '日志',
-  freeCount: '免费记录 {{count}} / {{limit}}',
-  entryCount_other: '{{count}} 条记录',
+  freeCount: '免费日志 {{count}} / {{limit}}',
+  entryCount_other: '{{count}} 篇日志',
   logBake: '记录烘焙',
   crumb: '组织',
   crust: '外皮',
   notes: '品尝笔记',
   roomTemperature: '室温',
-  bulkTime: '主发酵时长',
+  bulkTime: '主发酵时间',
   notRecorded: '未记录',
   empty: {
     title: '还没有烘焙记录',
@@ -19,14 +19,14 @@ export const journal: Translation<'journal'> = {
   pending: {
     unlogged: '{{timeAgo}}出炉，记进日志吧。',
     draft: '还没保存，接着写完吧。',
-    untitled: '未完成的记录',
+    untitled: '未写完的日志',
     chooseBake: '记录哪次烘焙？',
     otherBake: '其他面包',
     otherBakeHint: '没有用时间表烤的面包',
   },
   limit: {
     title: '免费日志已写满',
-    message: '已有记录都可以继续查看和编辑。删除一条可腾出位置，升级 Pro 则不限数量。',
+    message: '已有日志都可以继续查看和编辑。删除一篇可腾出位置，升级 Pro 则不限数量。',
     action: '了解 Pro',
   },
   month: {
@@ -88,7 +88,7 @@ export const journal: Translation<'journal'> = {
   },
   form: {
     newTitle: '记录烘焙',
-    editTitle: '编辑记录',
+    editTitle: '编辑日志',
     celebrationTitle: '出炉啦！',
     celebrationMessage: '趁它放凉，拍张照吧。',
     restored: '上次填写的内容还在。',
@@ -100,7 +100,7 @@ export const journal: Translation<'journal'> = {
     bulkMinutes: '主发酵（分钟）',
     save: '保存到日志',
     added: '已记入日志',
-    updated: '记录已更新',
+    updated: '日志已更新',
     saveFailed: '没能保存。内容都还在，请清理一些存储空间后重试。',
   },
   detail: {
@@ -109,11 +109,11 @@ export const journal: Translation<'journal'> = {
     rated: '评分已保存',
     noNotes: '还没有笔记。点“编辑”写下它的味道。',
     comparePrevious: '与上一次对比',
-    viewBake: '时间线与配料',
-    delete: '删除记录',
-    deleted: '记录已删除',
-    missingTitle: '找不到这条记录',
-    missingMessage: '它已不在你的日志里。',
+    viewBake: '时间线与材料',
+    delete: '删除这篇日志',
+    deleted: '日志已删除',
+    missingTitle: '找不到这篇日志',
+    missingMessage: '它可能已被删除。',
   },
   compare: {
     title: '对比',
@@ -141,7 +141,7 @@ export const journal: Translation<'journal'> = {
     twoChanges: '{{first}}，{{second}}。',
     threeChanges: '{{first}}，{{second}}，{{third}}。',
     noChanges: '从记录来看，条件差不多。',
-    noConditions: '给两条记录都填上含水量、室温或主发酵时长，就能看出不同。',
+    noConditions: '给两篇日志都填上含水量、室温或主发酵时间，就能看出不同。',
     ratingChanged: '{{conditions}}{{label}}从 {{from}} 分变为 {{to}} 分。',
     ratingUnchanged: '{{conditions}}{{label}}仍是 {{to}} 分。',
   },

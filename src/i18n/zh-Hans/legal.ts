@@ -7,7 +7,7 @@ export const legal: Translation<'legal'> = {
   },
   terms: {
     title: '使用条款',
-    summary: 'Ovenward 可免费使用。Pro 由你选择，保存的内容始终属于你。',
+    summary: 'Ovenward 可免费使用。Pro 可自由选购，保存的内容始终属于你。',
   },
   sections: {
     storage: {
@@ -44,7 +44,7 @@ export const legal: Translation<'legal'> = {
     },
     estimates: {
       title: '以面团的状态为准',
-      text: '时间安排、酵种评分和面团检测都是估计。面团检测主要依据时间、涨幅和指压测试，可能出错：仅凭照片无法判断面团是否发好。它们都不能说明食物是否可以安全食用。手机可能会延迟提醒或将其静音，请勿只靠提醒照看烤箱。',
+      text: '时间表、酵种分数和面团检测都是估算。面团检测主要依据时间、涨幅和指压测试，可能出错：仅凭照片无法判断面团是否发好。它们都不能说明食物是否可以安全食用。手机可能会延迟提醒或将其静音，请勿只靠提醒照看烤箱。',
     },
     ownership: {
       title: '你的食谱与权利',

@@ -9,7 +9,7 @@ export const paywall: Translation<'paywall'> = {
   loading: '正在获取价格',
   packagesLabel: '订阅周期',
   saving: '省 {{savingPct}}%',
-  benefitsTitle: 'Pro 带来的更多功能',
+  benefitsTitle: 'Pro 多了这些',
   includedTitle: '你的 Pro 功能',
   renewalTerms:
     'Pro 通过你的 {{store}} 账户扣款，并按相同周期和价格自动续订。如需停止，请至少在续订前 24 小时到 {{store}} 的订阅中取消。已保存的内容始终属于你。',
@@ -32,7 +32,7 @@ export const paywall: Translation<'paywall'> = {
         '免费版可保存 {{recipes}} 份食谱、{{bakeLogs}} 篇日志和 {{starters}} 个酵种。Pro 不限数量。',
     },
     recipes: {
-      title: '食谱盒装满了',
+      title: '食谱存满了',
       message: '免费版可保存 {{recipes}} 份自己的食谱。升级 Pro，或删除一些腾出位置。',
     },
     bakeLogs: {
@@ -44,8 +44,8 @@ export const paywall: Translation<'paywall'> = {
       message: '免费版可照看一个酵种。有了 Pro，黑麦种、硬种都能一起记录。',
     },
     doughCheck: {
-      title: '给面团多一份参考',
-      message: '根据时间、涨幅和指压测试估计发酵程度，并描述照片中的面团。',
+      title: '帮你再看一眼面团',
+      message: '根据时间、涨幅和指压测试估算发酵程度，并描述照片中的面团。',
     },
     advancedCharts: { title: '看清一整季', message: '查看酵种 90 天的变化，并叠加含水量曲线。' },
     pdfExport: { title: '留在纸上', message: '把烘焙或酵种记录导出为 PDF，方便打印和分享。' },
@@ -56,10 +56,10 @@ export const paywall: Translation<'paywall'> = {
     prioritySupport: { title: '不用排队', message: 'Pro 用户有专属支持邮箱，我们会优先查看。' },
   },
   benefits: {
-    recipes: { title: '食谱不限量', detail: '每个配方和变化都能保存' },
+    recipes: { title: '食谱不限量', detail: '每份食谱和改良版都能保存' },
     bakeLogs: { title: '日志不限量', detail: '每个面包都有照片和笔记' },
-    starters: { title: '多个酵种', detail: '各有自己的评分和提醒' },
-    doughCheck: { title: '面团检测', detail: '根据时间、涨幅和指压估计，并描述照片。需要联网' },
+    starters: { title: '多个酵种', detail: '各有自己的分数和提醒' },
+    doughCheck: { title: '面团检测', detail: '根据时间、涨幅和指压估算，并描述照片。需要联网' },
     advancedCharts: { title: '高级图表', detail: '90 天范围，叠加含水量' },
     pdfExport: { title: '导出 PDF', detail: '打印或分享烘焙和酵种记录' },
     lockScreenWidgets: { title: '锁屏小组件', detail: '不解锁也能看倒计时' },
@@ -77,7 +77,7 @@ export const paywall: Translation<'paywall'> = {
     message:
       '已超过 {{days}} 天未能连接你的 {{store}} 账户。联网后重新打开 Ovenward 即可，无需再次付款。',
   },
-  welcome: { title: '欢迎使用 Pro', message: '全部功能已解锁。谢谢你，祝烘焙愉快。' },
+  welcome: { title: '欢迎使用 Pro', message: '全部功能已解锁。祝你烘焙愉快。' },
   active: {
     title: '你已拥有 Pro',
     message: '谢谢支持。方案和续订日期可在 {{store}} 的订阅中查看。',

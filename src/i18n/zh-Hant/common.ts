@@ -65,7 +65,7 @@ export const common: Translation<'common'> = {
     hydration: '含水量',
     totalHydration: '總含水量',
     totalDough: '麵團總重',
-    topping: '表面裝飾',
+    topping: '表面用料',
     autolyse: '水合',
     folds: '翻麵次數',
     proof: '最後發酵',
@@ -75,11 +75,11 @@ export const common: Translation<'common'> = {
     room: '室溫',
   },
   yield: {
-    loaf_other: '{{count}} 顆麵包',
+    loaf_other: '{{count}} 個麵包',
     baguette_other: '{{count}} 條',
     pan_other: '{{count}} 盤',
     roll_other: '{{count}} 個小麵包',
-    piece_other: '{{count}} 份',
+    piece_other: '{{count}} 個',
   },
   failure: {
     databaseTitle: '無法載入你的紀錄',

@@ -2,8 +2,8 @@ import type { Translation } from '../translation';
 
 export const journal: Translation<'journal'> = {
   title: '日誌',
-  freeCount: '免費紀錄 {{count}} / {{limit}}',
-  entryCount_other: '{{count}} 筆紀錄',
+  freeCount: '免費日誌 {{count}} / {{limit}}',
+  entryCount_other: '{{count}} 篇日誌',
   logBake: '記錄烘焙',
   crumb: '組織',
   crust: '外皮',
@@ -19,14 +19,14 @@ export const journal: Translation<'journal'> = {
   pending: {
     unlogged: '{{timeAgo}}出爐，記進日誌吧。',
     draft: '還沒儲存，接著寫完吧。',
-    untitled: '未完成的紀錄',
+    untitled: '未寫完的日誌',
     chooseBake: '記錄哪次烘焙？',
     otherBake: '其他麵包',
     otherBakeHint: '沒有用時程表烤的麵包',
   },
   limit: {
     title: '免費日誌已寫滿',
-    message: '現有紀錄都可以繼續查看和編輯。刪除一筆可空出位置，升級 Pro 則不限數量。',
+    message: '現有日誌都可以繼續查看和編輯。刪除一篇可空出位置，升級 Pro 則不限數量。',
     action: '了解 Pro',
   },
   month: {
@@ -88,8 +88,8 @@ export const journal: Translation<'journal'> = {
   },
   form: {
     newTitle: '記錄烘焙',
-    editTitle: '編輯紀錄',
-    celebrationTitle: '出爐啦！',
+    editTitle: '編輯日誌',
+    celebrationTitle: '出爐囉！',
     celebrationMessage: '趁它放涼，拍張照吧。',
     restored: '上次填寫的內容還在。',
     name: '名稱',
@@ -100,7 +100,7 @@ export const journal: Translation<'journal'> = {
     bulkMinutes: '基礎發酵（分鐘）',
     save: '儲存到日誌',
     added: '已記入日誌',
-    updated: '紀錄已更新',
+    updated: '日誌已更新',
     saveFailed: '無法儲存。內容都還在，請清出一些儲存空間後再試一次。',
   },
   detail: {
@@ -110,10 +110,10 @@ export const journal: Translation<'journal'> = {
     noNotes: '還沒有筆記。點「編輯」寫下它的味道。',
     comparePrevious: '與上一次比較',
     viewBake: '時間軸與材料',
-    delete: '刪除紀錄',
-    deleted: '紀錄已刪除',
-    missingTitle: '找不到這筆紀錄',
-    missingMessage: '它已不在你的日誌裡。',
+    delete: '刪除這篇日誌',
+    deleted: '日誌已刪除',
+    missingTitle: '找不到這篇日誌',
+    missingMessage: '它可能已被刪除。',
   },
   compare: {
     title: '比較',
@@ -141,7 +141,7 @@ export const journal: Translation<'journal'> = {
     twoChanges: '{{first}}，{{second}}。',
     threeChanges: '{{first}}，{{second}}，{{third}}。',
     noChanges: '從紀錄來看，條件差不多。',
-    noConditions: '在兩筆紀錄都填上含水量、室溫或基礎發酵時間，就能看出差異。',
+    noConditions: '在兩篇日誌都填上含水量、室溫或基礎發酵時間，就能看出差異。',
     ratingChanged: '{{conditions}}{{label}}從 {{from}} 分變為 {{to}} 分。',
     ratingUnchanged: '{{conditions}}{{label}}仍是 {{to}} 分。',
   },

@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 export const legal: Translation<'legal'> = {
   privacy: {
     title: '隱私權政策',
-    summary: '沒有帳號、沒有廣告、沒有數據追蹤。除非你主動傳送，烘焙紀錄只留在你的手機裡。',
+    summary: '沒有帳號、沒有廣告、沒有數據分析。除非你主動傳送，烘焙紀錄只留在你的手機裡。',
   },
   terms: {
     title: '使用條款',
-    summary: 'Ovenward 可免費使用。Pro 由你決定，儲存的內容永遠屬於你。',
+    summary: 'Ovenward 可免費使用。Pro 可自由選購，儲存的內容永遠屬於你。',
   },
   sections: {
     storage: {
@@ -44,7 +44,7 @@ export const legal: Translation<'legal'> = {
     },
     estimates: {
       title: '以麵團的狀態為準',
-      text: '時程、酵種分數和麵團檢測都是估計。麵團檢測主要依據時間、膨脹幅度和指壓測試，可能出錯：光憑照片無法判斷麵團是否發好。它們都無法說明食物是否能安全食用。手機可能延遲提醒或將它靜音，請勿只靠提醒來顧烤箱。',
+      text: '時程表、酵種分數和麵團檢測都是估計。麵團檢測主要依據時間、膨脹幅度和指壓測試，可能出錯：光憑照片無法判斷麵團是否發好。它們都無法說明食物是否能安全食用。手機可能延遲提醒或將它靜音，請勿只靠提醒來顧烤箱。',
     },
     ownership: {
       title: '你的食譜與權利',

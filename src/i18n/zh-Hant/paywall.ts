@@ -24,7 +24,7 @@ export const paywall: Translation<'paywall'> = {
         '免費版可儲存 {{recipes}} 份食譜、{{bakeLogs}} 篇日誌和 {{starters}} 個酵種。Pro 不限數量。',
     },
     recipes: {
-      title: '食譜盒裝滿了',
+      title: '食譜存滿了',
       message: '免費版可儲存 {{recipes}} 份自己的食譜。升級 Pro，或刪除一些騰出空間。',
     },
     bakeLogs: {
@@ -36,7 +36,7 @@ export const paywall: Translation<'paywall'> = {
       message: '免費版可照顧一個酵種。有了 Pro，裸麥種、硬種都能一起記錄。',
     },
     doughCheck: {
-      title: '給麵團多一份參考',
+      title: '幫你再看一眼麵團',
       message: '依時間、膨脹幅度和指壓測試估計發酵程度，並描述照片中的麵團。',
     },
     advancedCharts: { title: '看清一整季', message: '查看酵種 90 天的變化，並疊加含水量曲線。' },
@@ -48,8 +48,8 @@ export const paywall: Translation<'paywall'> = {
     prioritySupport: { title: '不用排隊', message: 'Pro 使用者有專屬客服信箱，我們會優先查看。' },
   },
   benefits: {
-    recipes: { title: '食譜無上限', detail: '每個配方與變化都能儲存' },
-    bakeLogs: { title: '日誌無上限', detail: '每顆麵包都有照片和筆記' },
+    recipes: { title: '食譜無上限', detail: '每份食譜與改良版都能儲存' },
+    bakeLogs: { title: '日誌無上限', detail: '每個麵包都有照片和筆記' },
     starters: { title: '多個酵種', detail: '各有自己的分數與提醒' },
     doughCheck: { title: '麵團檢測', detail: '依時間、膨脹幅度和指壓估計，並描述照片。需要連線' },
     advancedCharts: { title: '進階圖表', detail: '90 天範圍，疊加含水量' },
@@ -69,7 +69,7 @@ export const paywall: Translation<'paywall'> = {
     message:
       '已超過 {{days}} 天無法連上你的 {{store}} 帳號。連線後重新開啟 Ovenward 即可，不必再次付款。',
   },
-  welcome: { title: '歡迎使用 Pro', message: '所有功能都已解鎖。謝謝你，祝烘焙愉快。' },
+  welcome: { title: '歡迎使用 Pro', message: '所有功能都已解鎖。祝你烘焙愉快。' },
   active: {
     title: '你已擁有 Pro',
     message: '謝謝支持。方案與續訂日期可在 {{store}} 的訂閱項目查看。',
