@@ -157,6 +157,18 @@ describe('the Android project', () => {
     expect(existsSync(artifact)).toBe(true);
   });
 
+  it.each([
+    ['fullBackupContent', 'backup_rules'],
+    ['dataExtractionRules', 'data_extraction_rules'],
+  ])('excludes photos from the cloud backup through %s', (attribute, name) => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
+      `android:${attribute}="@xml/${name}"`,
+    );
+    expect(readOutput(`android/app/src/main/res/xml/${name}.xml`)).toContain(
+      '<exclude domain="file" path="photos/" />',
+    );
+  });
+
   it('has the notification icon', () => {
     const icon = 'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png';
     expect(existsSync(path.join(outputDirectory, icon))).toBe(true);

@@ -63,7 +63,7 @@ tr + tr td { border-top: 1px solid ${colors.divider}; }
 .pending .dot, .skipped .dot { border: 1.5px solid ${colors.border}; background: none; }
 .finish .dot { background: ${colors.primary}; }
 .skipped { color: ${colors.textMuted}; }
-.detail { padding-left: 16px; font-size: 11px; }
+.detail { padding-left: 16px; font-size: 11px; word-break: keep-all; }
 .method li { display: flex; gap: 10px; margin-top: 6px; break-inside: avoid; }
 .method .number {
   flex: none; width: 20px; height: 20px; border-radius: 50%; background: ${colors.highlight};

@@ -17,14 +17,14 @@ export const backup: Translation<'backup'> = {
   },
   backup: {
     title: '備份（含照片）',
-    hint: '全部存成一個檔案，換手機時帶著走',
+    hint: '一個檔案，換手機時帶著走',
     missingTitle_other: '有 {{count}} 張照片找不到',
     missingMessage: '已不在這支手機上的照片無法備份，其餘內容都在備份裡。',
     save: '儲存備份',
     tooLargeTitle: '一份備份裝不下',
     tooLargeMessage: '備份最大 4 GB。請刪除一些照片，或用「匯出 JSON」保存照片以外的所有內容。',
   },
-  import: { title: '匯入檔案', hint: '備份、匯出檔或別人分享的食譜' },
+  import: { title: '匯入檔案', hint: '備份、匯出檔或分享的食譜' },
   json: { title: '匯出 JSON', hint: '照片以外的所有內容' },
   csv: {
     title: '匯出 CSV',
@@ -42,7 +42,7 @@ export const backup: Translation<'backup'> = {
     cancelled: '已取消，內容未變更。',
   },
   preview: {
-    title: '要匯入這個檔案嗎？',
+    title: '匯入這個檔案？',
     summary: '儲存於 {{time}}，會與你現有的內容合併。',
     added: '新增 {{total}}',
     updated: '可更新 {{total}}',
@@ -58,7 +58,7 @@ export const backup: Translation<'backup'> = {
     unchangedMessage: '檔案裡的內容這支手機上都有了。',
   },
   recipe: {
-    title: '要加入這份食譜嗎？',
+    title: '加入這份食譜？',
     add: '加入我的食譜',
     conflictTitle: '你已有另一個版本',
     newerTitle: '你的版本比較新',
@@ -115,7 +115,7 @@ export const backup: Translation<'backup'> = {
   },
   deleteAll: {
     title: '刪除所有資料',
-    question: '要刪除你的所有資料嗎？',
+    question: '刪除所有資料？',
     message:
       '這支手機上的酵種、餵養紀錄、烘焙、已存食譜、日誌、照片和設定都會刪除，而且無法復原。已購買的 Pro 不受影響。',
     confirm: '全部刪除',
