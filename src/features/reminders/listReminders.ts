@@ -18,8 +18,8 @@ export interface Reminder {
   /** The id of a `BakeEvent` or a `StarterEvent`. */
   eventId: string;
   at: number;
-  title: string;
-  details: ReminderDetails;
+  /** Deferred, because most reminders of many bakes fall beyond the pending limit. */
+  buildContent: () => { title: string; details: ReminderDetails };
 }
 
 function listBakeReminders(localization: Localization, bake: Bake, since: number): Reminder[] {
@@ -27,16 +27,18 @@ function listBakeReminders(localization: Localization, bake: Bake, since: number
   return listUpcomingEvents(bake, since).map((event) => ({
     eventId: event.id,
     at: event.at,
-    title: `${getEventTitle(localization, bake, event)} · ${bake.recipe.title}`,
-    details: {
-      body: getEventInstruction(localization, bake, event),
-      link: getBakeLink(bake.id),
-      actions: [
-        { id: 'done', label: t('common.done') },
-        { id: 'delay', label: t('bakes.action.delay') },
-      ],
-      channelName: t('reminders.title'),
-    },
+    buildContent: () => ({
+      title: `${getEventTitle(localization, bake, event)} · ${bake.recipe.title}`,
+      details: {
+        body: getEventInstruction(localization, bake, event),
+        link: getBakeLink(bake.id),
+        actions: [
+          { id: 'done', label: t('common.done') },
+          { id: 'delay', label: t('bakes.action.delay') },
+        ],
+        channelName: t('reminders.title'),
+      },
+    }),
   }));
 }
 
@@ -49,13 +51,15 @@ function listStarterReminders(
   return listUpcomingStarterEvents(starter, feedings, since).map(({ id, type, at }) => ({
     eventId: id,
     at,
-    title: t(`reminders.starter.${type}.title`, { name: starter.name }),
-    details: {
-      body: t(`reminders.starter.${type}.body`),
-      link: getStarterLink(starter.id),
-      actions: [],
-      channelName: t('reminders.title'),
-    },
+    buildContent: () => ({
+      title: t(`reminders.starter.${type}.title`, { name: starter.name }),
+      details: {
+        body: t(`reminders.starter.${type}.body`),
+        link: getStarterLink(starter.id),
+        actions: [],
+        channelName: t('reminders.title'),
+      },
+    }),
   }));
 }
 

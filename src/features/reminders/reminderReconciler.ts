@@ -56,7 +56,8 @@ export function createReminderReconciler(services: Services): ReminderReconciler
     const pendingIds = await reminders.listPendingIds();
 
     async function writeReminder(reminder: Reminder): Promise<void> {
-      const { eventId, at, title, details } = reminder;
+      const { eventId, at } = reminder;
+      const { title, details } = reminder.buildContent();
       const id = getReminderId(reminder);
       // The permission decides the kind of Android alarm.
       const content = JSON.stringify([title, details, permission]);
