@@ -22,7 +22,7 @@ import { Text } from '@/ui/Text';
 
 import { MissingStarterScreen } from './MissingStarterScreen';
 import { addStarter, updateStarter } from './starterActions';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/ui/form/useSheetForm';
 
 function createBlankStarter({ createId, clock }: Services): Starter {
   return {

@@ -19,7 +19,7 @@ import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { confirmAndDeleteFeeding, logFeeding, updateFeeding } from './feedingActions';
 import { FeedingFields } from './FeedingFields';
 import { requestWriteAccess } from '../starterActions';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '@/ui/form/useSheetForm';
 
 interface FeedingFormParams {
   starterId: string;
