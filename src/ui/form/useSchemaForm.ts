@@ -1,6 +1,27 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
+
+// Metro resolves @hookform/resolvers to CommonJS, which bundles a second react-hook-form.
+function createResolver<Values extends FieldValues>(schema: z.ZodType<Values>): Resolver<Values> {
+  return (values) => {
+    const result = schema.safeParse(values);
+    if (result.success) return { values: result.data, errors: {} };
+    const errors = {};
+    for (const { path, code, message } of result.error.issues) {
+      const name = path.join('.');
+      if (!get(errors, name)) set(errors, name, { type: code, message });
+    }
+    return { values: {}, errors };
+  };
+}
 
 /**
  * A form whose values are in stored units and are checked by a domain schema. A field shows its
@@ -10,5 +31,5 @@ export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<Values>,
   defaultValues: DefaultValues<Values>,
 ): UseFormReturn<Values> {
-  return useForm({ resolver: standardSchemaResolver(schema), defaultValues, mode: 'onTouched' });
+  return useForm({ resolver: createResolver(schema), defaultValues, mode: 'onTouched' });
 }
