@@ -4,7 +4,7 @@ import { NunitoSans_800ExtraBold } from '@expo-google-fonts/nunito-sans/800Extra
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +20,9 @@ import { fonts } from '@/theme/typography';
 import { useToastEffects } from '@/ui/overlay/useToastEffects';
 
 import { startApp, useStartupStore } from './startApp';
+
+// Only expo-router's own entry holds the splash screen while the fonts load.
+void preventAutoHideAsync();
 
 const FONT_FILES = {
   [fonts.title]: BricolageGrotesque_700Bold,
@@ -61,10 +64,9 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => services.system.setColorScheme(themeSetting), [services, themeSetting]);
 
-  // The router hides the splash screen when a navigator mounts, and the error screen has none.
   useEffect(() => {
-    if (isReady && startupError) hideSplashScreen();
-  }, [isReady, startupError]);
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
   if (!isReady) return null;
   return (

@@ -29,6 +29,7 @@ export interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers, where the visible text alone is ambiguous. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: Glyph;
@@ -43,6 +44,7 @@ export interface ButtonProps {
 export function Button({
   label,
   accessibilityLabel = label,
+  accessibilityHint,
   onPress,
   variant = 'outlined',
   icon,
@@ -59,6 +61,7 @@ export function Button({
   return (
     <Touchable
       label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,7 +15,12 @@ import { ListCard } from './ListRow';
 import { StatTile } from './StatTile';
 import { Text } from './Text';
 
-function IngredientListRow({ name, note, pct, grams }: IngredientRow): ReactNode {
+const IngredientListRow = memo(function IngredientListRow({
+  name,
+  note,
+  pct,
+  grams,
+}: IngredientRow): ReactNode {
   const { formatQuantity } = useLocalization();
   return (
     <Row accessible gap="md" style={styles.row}>
@@ -28,7 +33,7 @@ function IngredientListRow({ name, note, pct, grams }: IngredientRow): ReactNode
       <Text variant="number">{formatQuantity('weight', grams)}</Text>
     </Row>
   );
-}
+});
 
 interface IngredientListProps {
   recipe: RecipeContent;

@@ -68,8 +68,8 @@ export function showMenu(title: string, items: MenuItem[]): void {
   runAction(async () => {
     const selectedItem = await showDialog<MenuItem>(title, (close) => (
       <ListCard>
-        {items.map((item) => (
-          <ListRow key={item.title} {...item} accessory={null} onPress={() => close(item)} />
+        {items.map((item, index) => (
+          <ListRow key={index} {...item} accessory={null} onPress={() => close(item)} />
         ))}
       </ListCard>
     ));
