@@ -9,8 +9,8 @@ export const pdf: Translation<'pdf'> = {
     label: '导出内容',
     emptyTitle: '还没有可导出的内容',
     empty: {
-      bakes: '先完成一次烘焙，或在日志里记一条。',
-      starters: '先到“酵种”里添加一个。',
+      bakes: '先完成一次烘焙，或在日志里记一篇。',
+      starters: '先到“酵种”里添加一个，再记几次喂养。',
     },
   },
   bake: { timeline: '时间线', folds: '折叠：{{times}}' },

@@ -9,7 +9,7 @@ export const reminders: Translation<'reminders'> = {
       action: '打开设置',
     },
     inexact: {
-      title: '提醒可能会迟到',
+      title: '提醒可能会延迟',
       message: '在你允许“闹钟和提醒”之前，Android 最多可能把提醒推迟一小时。',
       action: '允许准时提醒',
     },
@@ -43,7 +43,7 @@ export const reminders: Translation<'reminders'> = {
     body: '面团需要你的时候，我们就会这样告诉你。',
   },
   starter: {
-    peak: { title: '{{name}}快到峰值了', body: '如果顶部鼓起、满是气泡，现在就可以和面了。' },
+    peak: { title: '{{name}}快到峰值了', body: '如果顶部鼓起、满是气泡，现在就可以混合面团了。' },
     feeding: { title: '{{name}}饿了', body: '现在喂养，下次烘焙时它才有劲。' },
   },
 };

@@ -9,8 +9,8 @@ export const pdf: Translation<'pdf'> = {
     label: '匯出內容',
     emptyTitle: '還沒有可匯出的內容',
     empty: {
-      bakes: '先完成一次烘焙，或在日誌裡記一筆。',
-      starters: '先到「酵種」裡新增一個。',
+      bakes: '先完成一次烘焙，或在日誌裡記一篇。',
+      starters: '先到「酵種」裡新增一個，再記幾次餵養。',
     },
   },
   bake: { timeline: '時間軸', folds: '翻麵：{{times}}' },

@@ -9,7 +9,7 @@ export const reminders: Translation<'reminders'> = {
       action: '開啟設定',
     },
     inexact: {
-      title: '提醒可能會晚到',
+      title: '提醒可能會延遲',
       message: '在你允許「鬧鐘與提醒」之前，Android 最多可能將提醒延後一小時。',
       action: '允許準時提醒',
     },
@@ -43,7 +43,7 @@ export const reminders: Translation<'reminders'> = {
     body: '麵團需要你的時候，我們就會這樣告訴你。',
   },
   starter: {
-    peak: { title: '{{name}}快到高峰了', body: '如果表面隆起、充滿氣泡，現在就可以攪拌麵團了。' },
+    peak: { title: '{{name}}快到高峰了', body: '如果表面隆起、充滿氣泡，現在就可以混合麵團了。' },
     feeding: { title: '{{name}}餓了', body: '現在餵養，下次烘焙時它才有活力。' },
   },
 };

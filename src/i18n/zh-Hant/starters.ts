@@ -13,7 +13,7 @@ export const starters: Translation<'starters'> = {
     others: '其他酵種',
     archived: '已封存',
   },
-  badge: { ready: '可使用', notReady: '未就緒', readOnly: '唯讀' },
+  badge: { ready: '已就緒', notReady: '未就緒', readOnly: '唯讀' },
   phase: {
     rising: '長高中',
     atPeak: '正值高峰',
@@ -53,7 +53,7 @@ export const starters: Translation<'starters'> = {
     },
     lowRise: {
       title: '幾乎沒長高',
-      message: '維持在 {{temperature}} 左右，換入一些全粒裸麥粉或全麥麵粉，每次等到高峰再餵。',
+      message: '維持在 {{temperature}} 左右，改用一部分全粒裸麥粉或全麥麵粉，每次等到高峰再餵。',
     },
     lowScore: {
       title: '需要照顧',
@@ -100,7 +100,7 @@ export const starters: Translation<'starters'> = {
     feedNamed: '餵養{{name}}',
     repeatHint: '一鍵餵養：酵種 {{seed}}、麵粉 {{flour}}、水 {{water}}。',
     log: '記錄餵養',
-    edit: '編輯餵養',
+    edit: '編輯餵養紀錄',
     time: '時間',
     futureTime: '請選擇已經過去的時間',
     ratio: '酵種 : 麵粉 : 水',
@@ -146,12 +146,12 @@ export const starters: Translation<'starters'> = {
   },
   manage: {
     editHint: '名字、麵粉與提醒',
-    planBake: '用它安排烘焙',
+    planBake: '用它規劃烘焙',
     archive: '封存',
     archiveHint: '保留紀錄，停止提醒',
     archived: '已封存{{name}}',
     archivedTitle: '已封存',
-    archivedMessage: '紀錄都還在。取消封存後就能繼續餵養。',
+    archivedMessage: '紀錄都還在。隨時可以取消封存。',
     restore: '取消封存',
     restored: '已取消封存{{name}}',
     delete: '刪除酵種',
