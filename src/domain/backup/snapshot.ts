@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { isInRange } from '../math';
 import { timestampSchema } from '../schemas';
 import { settingsSchema, type Settings } from '../settings';
+import { SECOND_MS } from '../time';
 import { FORMAT_NAMES, FORMAT_VERSION } from './fileFormat';
 import { BATCH_SIZE, scaleProgress, splitIntoBatches, type ReportProgress } from './progress';
 import {
@@ -58,15 +60,30 @@ function parseSection<Value>(
   return result.data;
 }
 
+/** Epoch seconds of this century. Read as milliseconds, they are valid dates in early 1970. */
+const EPOCH_SECONDS_RANGE = {
+  min: Date.UTC(2000, 0) / SECOND_MS,
+  max: Date.UTC(2100, 0) / SECOND_MS,
+};
+
+function rejectEpochSeconds(record: object, context: z.RefinementCtx): void {
+  for (const [key, value] of Object.entries(record)) {
+    if (key.endsWith('At') && typeof value === 'number' && isInRange(value, EPOCH_SECONDS_RANGE)) {
+      context.addIssue({ code: 'custom', path: [key] });
+    }
+  }
+}
+
 async function parseRecordsInto<Kind extends RecordKind>(
   target: RecordTypes[Kind][],
   kind: Kind,
   values: unknown[],
   report: ReportProgress,
 ): Promise<void> {
+  const schema = RECORD_SCHEMAS[kind].superRefine(rejectEpochSeconds);
   const ids = new Set<string>();
   for (const [index, value] of values.entries()) {
-    const record = parseRecord(RECORD_SCHEMAS[kind], value, { kind, index });
+    const record = parseRecord(schema, value, { kind, index });
     if (ids.has(record.id)) {
       const location = { kind, index, name: findRecordName(record) };
       throw new FileRejectedError({ reason: 'duplicateId', location });

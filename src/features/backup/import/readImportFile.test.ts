@@ -105,6 +105,10 @@ describe('a rejection', () => {
       (content) => (content.recipes[0].hydrationPct = 120),
     ],
     [
+      'Journal entry 1 (“Country loaf”): Baked on has a value that Ovenward can’t use.',
+      (content) => (content.bakeLogs[0].bakedAt /= 1000),
+    ],
+    [
       'Bake 1 (“Country loaf”): Flour must be at least 50 g.',
       (content) => (content.bakes[0].recipe.flourG = 5),
     ],
