@@ -25,6 +25,12 @@ export function listDoughChecksOfBake(database: Database, bakeId: string): Dough
     .map((row) => doughCheckSchema.parse(row));
 }
 
+/** The file name of every check's photo. */
+export function listDoughCheckPhotos(database: Database): string[] {
+  const rows = database.orm.select({ fileName: doughChecks.photoFileName }).from(doughChecks).all();
+  return rows.map(({ fileName }) => fileName);
+}
+
 /** Inserts the dough check, or replaces the one with its id. */
 export function saveDoughCheck(database: Database, doughCheck: DoughCheck): void {
   const row = doughCheckSchema.parse(doughCheck);

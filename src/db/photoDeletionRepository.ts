@@ -10,7 +10,7 @@ const CANDIDATES_KEY: StoredValueKey<string[]> = {
   schema: z.array(photoFileNameSchema),
 };
 
-/** The names of journal photos that may no longer belong to an entry or a draft. */
+/** The names of photos that may not belong to any record or draft. */
 export function listDeletionCandidates(database: Database): string[] {
   return findStoredValue(database, CANDIDATES_KEY) ?? [];
 }

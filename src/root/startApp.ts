@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { applyMigrations } from '@/db/migrate';
-import { deleteUnusedPhotos } from '@/features/journal/photoCleanup';
+import { deleteUnusedPhotos } from '@/features/photos/photoFiles';
 import type { Services } from '@/services/services';
 import { startEntitlementSync } from '@/state/entitlementStore';
 import { loadSettings, startSettingsSync } from '@/state/settingsStore';

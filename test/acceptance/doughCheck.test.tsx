@@ -134,13 +134,49 @@ it('gives the retake advice for a rejected photo', async () => {
   expect(screen.getByText(/The photo is too dark/)).toBeOnTheScreen();
 });
 
-it('deletes a rejected photo on a retake', async () => {
-  const services = await openDoughCheck({ mode: 'tooDark' });
+it('keeps the photo when a retake is abandoned', async () => {
+  const services = await openDoughCheck();
+  services.network.isConnected = false;
   await submitPhoto();
-
   await press('New photo');
 
-  expect([listChecks(services), services.photoStorage.listFileNames()]).toEqual([[], []]);
+  await press('Close');
+
+  expect(services.photoStorage.listFileNames()).toEqual([listChecks(services)[0].photoFileName]);
+});
+
+it('replaces a rejected photo with its retake', async () => {
+  const services = await openDoughCheck({ mode: 'tooDark' });
+  await submitPhoto();
+  services.doughCheckClient.mode = 'perfect';
+  await press('New photo');
+
+  await submitPhoto();
+
+  const checks = listChecks(services);
+  expect(checks).toMatchObject([{ result: { verdict: 'perfect' } }]);
+  expect(services.photoStorage.listFileNames()).toEqual([checks[0].photoFileName]);
+});
+
+it('advises freeing space when the photo cannot be stored', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const services = await openDoughCheck();
+  services.photoStorage.importPhoto.mockRejectedValueOnce(new Error('No space left on device'));
+
+  await submitPhoto();
+
+  expect(screen.getByText(/^Couldn’t add a photo/)).toBeOnTheScreen();
+});
+
+it('deletes a check with its photo', async () => {
+  const services = await openDoughCheck();
+  await submitPhoto();
+
+  await press('Delete this check');
+  await press('Delete');
+
+  expect(listChecks(services)).toEqual([]);
+  expect(services.photoStorage.listFileNames()).toEqual([]);
 });
 
 it.each([

@@ -1,11 +1,14 @@
 import { addBakeLogs, buildBakeLog } from '@test/fixtures/bakeLogs';
 import { buildFinishedBake } from '@test/fixtures/bakes';
+import { buildDoughCheck } from '@test/fixtures/doughChecks';
+import { grantPro } from '@test/fixtures/entitlement';
 import { advanceTimers, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { getDefaultNormalizer, screen } from 'expo-router/testing-library';
 
 import { findBakeLog, saveBakeLog } from '@/db/bakeLogRepository';
 import { saveBake } from '@/db/bakeRepository';
+import { saveDoughCheck } from '@/db/doughCheckRepository';
 
 const PHOTOS = [
   { fileName: 'crumb.jpg', caption: 'The crumb' },
@@ -152,6 +155,39 @@ describe('an entry', () => {
     await renderApp(services, '/journal/log-1');
 
     expect(screen.getByText('Photo missing')).toBeOnTheScreen();
+  });
+
+  it('shows a dough check of its bake', async () => {
+    const services = createTestServices();
+    saveBake(services.database, buildFinishedBake());
+    saveDoughCheck(services.database, buildDoughCheck());
+    saveBakeLog(services.database, buildBakeLog({ bakeId: 'bake-1' }));
+    await renderApp(services, '/journal/log-1');
+
+    await press(/^Perfect, .* 60% confidence$/);
+
+    expect(screen.getByText('Some bubbles.')).toBeOnTheScreen();
+  });
+
+  it('is shared as a PDF from its menu', async () => {
+    const services = grantPro(createServicesWith(buildBakeLog({ notes: 'Nutty and sweet' })));
+    await renderApp(services, '/journal/log-1');
+
+    await press('More actions');
+    await press('Export PDF');
+    await advanceTimers(100);
+
+    expect(services.printer.printToFile.mock.lastCall[1]).toContain('Nutty and sweet');
+    expect(services.sharing.shareFile.mock.lastCall[0].name).toBe('Country loaf.pdf');
+  });
+
+  it('opens the paywall when a free baker exports a PDF', async () => {
+    await renderApp(createServicesWith(buildBakeLog()), '/journal/log-1');
+
+    await press('More actions');
+    await press('Export PDF');
+
+    expect(screen).toHavePathnameWithParams('/paywall?reason=pdfExport');
   });
 
   it('opens Plan on Bake again', async () => {

@@ -1,7 +1,7 @@
 import { buildBake, getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { buildDoughCheck } from '@test/fixtures/doughChecks';
 
-import { findDoughCheckAction, findDoughCheckFields } from './doughCheckRules';
+import { addObservation, findDoughCheckAction, findDoughCheckFields } from './doughCheckRules';
 import { delayRemainingSteps } from '../bakes/delayBake';
 
 const roomProofRecipe = { retardHours: 0, proofMinutes: 75 };
@@ -102,5 +102,17 @@ describe('findDoughCheckAction', () => {
     expect(
       findActionAt(getSaturdayAt('17:00'), 'under', { now: getSaturdayAt('18:01') }),
     ).toBeNull();
+  });
+});
+
+describe('addObservation', () => {
+  const { fields } = buildDoughCheck();
+
+  it('adds the rise in bulk', () => {
+    expect(addObservation(fields, { risePct: 50 }).risePct).toBe(50);
+  });
+
+  it('ignores the rise once the dough is proofing', () => {
+    expect(addObservation({ ...fields, stage: 'proof' }, { risePct: 50 }).risePct).toBeUndefined();
   });
 });

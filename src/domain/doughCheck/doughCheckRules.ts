@@ -53,6 +53,15 @@ export function findDoughCheckFields(storedBake: Bake, now: number): DoughCheckF
   };
 }
 
+/** Ignores an answer about another stage, which the bake can leave while the sheet is open. */
+export function addObservation(
+  fields: DoughCheckFields,
+  observation: DoughObservation,
+): DoughCheckFields {
+  const observedStage = observation.risePct === undefined ? 'proof' : 'bulk';
+  return observedStage === fields.stage ? { ...fields, ...observation } : fields;
+}
+
 /** True for an `under` verdict that comes early enough to be expected. */
 export function isUnderAsExpected({ fields, result }: DoughCheck): boolean {
   return result?.verdict === 'under' && (fields.progressRatio ?? 1) < EARLY_PROGRESS_RATIO;

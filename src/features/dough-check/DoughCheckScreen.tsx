@@ -25,7 +25,7 @@ import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Text } from '@/ui/Text';
 
-import { deleteDoughCheckWithPhoto, type AnalysisFailure } from './doughCheckActions';
+import { removeDoughCheck, type AnalysisFailure } from './doughCheckActions';
 import { CaptureButtons, ResultButtons, RetryButtons } from './DoughCheckFooter';
 import type { DoughCheckParameters } from './doughCheckNavigation';
 import { DoughCheckResult } from './DoughCheckResult';
@@ -41,9 +41,9 @@ function FramingAdvice(): ReactNode {
         <FramingIllustration size={96} />
         <Column gap="xs" fills>
           <Text role="heading" variant="heading">
-            {t('doughCheck.framing.title')}
+            {t('doughCheck.framingAdvice.title')}
           </Text>
-          <Text>{t('doughCheck.framing.message')}</Text>
+          <Text>{t('doughCheck.framingAdvice.message')}</Text>
         </Column>
       </Row>
     </Card>
@@ -88,7 +88,7 @@ function DeleteButton({ doughCheck }: { doughCheck: DoughCheck }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteDoughCheckWithPhoto(services, doughCheck);
+    removeDoughCheck(services, doughCheck);
     navigateBack();
     showToast({ message: t('doughCheck.delete.done') });
   }

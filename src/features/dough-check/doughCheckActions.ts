@@ -1,8 +1,10 @@
 import { deleteDoughCheck, findDoughCheck, saveDoughCheck } from '@/db/doughCheckRepository';
+import { addDeletionCandidates, removeDeletionCandidates } from '@/db/photoDeletionRepository';
+import { doughChecks } from '@/db/tables/doughChecks';
 import type { DoughCheckFields, RetakeReason } from '@/domain/doughCheck/contract';
 import type { DoughCheck } from '@/domain/doughCheck/doughCheck';
-import { createPhotoFileName } from '@/domain/photos';
 import { SECOND_MS } from '@/domain/time';
+import { deleteUnusedPhotos, importPickedPhoto } from '@/features/photos/photoFiles';
 import { getLocalization } from '@/i18n/localization';
 import type { DoughCheckOutcome } from '@/services/doughCheckClient';
 import type { Services } from '@/services/services';
@@ -13,19 +15,17 @@ export type AnalysisFailure = 'offline' | 'requestFailed' | 'photoMissing' | Ret
 
 /** Stores the photo and its values before any upload, so that no failure loses them. */
 export async function createDoughCheck(
-  { clock, createId, database, photoStorage }: Services,
+  services: Services,
   { bakeId, fields, photoUri }: { bakeId: string; fields: DoughCheckFields; photoUri: string },
 ): Promise<DoughCheck> {
-  const id = createId();
-  const photoFileName = createPhotoFileName(id);
-  const doughCheck = { id, bakeId, photoFileName, createdAt: clock.getNow(), fields, result: null };
-  await photoStorage.importPhoto(photoUri, photoFileName);
-  try {
+  const { clock, createId, database } = services;
+  const photoFileName = await importPickedPhoto(services, photoUri);
+  const createdAt = clock.getNow();
+  const doughCheck = { id: createId(), bakeId, photoFileName, createdAt, fields, result: null };
+  database.write([doughChecks], () => {
     saveDoughCheck(database, doughCheck);
-  } catch (error) {
-    photoStorage.deletePhoto(photoFileName);
-    throw error;
-  }
+    removeDeletionCandidates(database, [photoFileName]);
+  });
   return doughCheck;
 }
 
@@ -66,10 +66,11 @@ export async function analyzeDoughCheck(
   return null;
 }
 
-export function deleteDoughCheckWithPhoto(
-  { database, photoStorage }: Services,
-  { id, photoFileName }: DoughCheck,
-): void {
-  deleteDoughCheck(database, id);
-  photoStorage.deletePhoto(photoFileName);
+export function removeDoughCheck(services: Services, { id, photoFileName }: DoughCheck): void {
+  const { database } = services;
+  database.write([doughChecks], () => {
+    deleteDoughCheck(database, id);
+    addDeletionCandidates(database, [photoFileName]);
+  });
+  deleteUnusedPhotos(services, [photoFileName]);
 }

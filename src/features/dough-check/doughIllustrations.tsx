@@ -8,33 +8,23 @@ const DOUGH = '#FBE7BF';
 const PAPER = '#FFFDF8';
 const ACCENT = '#C8401B';
 
-/** A viewfinder over a bowl, with the framing guide drawn to scale. */
+const PHONE_WIDTH = 76;
+
+/** A phone's camera view, with the dough at the size that the server expects. */
 export function FramingIllustration({ size }: { size: number }): ReactNode {
+  const doughRadius = (PHONE_WIDTH * FRAMING_GUIDE_DIAMETER_RATIO) / 2;
   return (
     <Illustration size={size}>
-      <Rect x={3} y={3} width={114} height={114} rx={18} fill="#1D7368" {...INK_LINE} />
-      <Circle cx={60} cy={60} r={41} fill={DOUGH} {...INK_LINE} />
-      <Circle
-        cx={60}
-        cy={60}
-        r={60 * FRAMING_GUIDE_DIAMETER_RATIO}
-        {...INK_LINE}
-        stroke={PAPER}
-        strokeWidth={2.2}
-        strokeDasharray="4 6"
-      />
-      <Path
-        d="M11 24v-5a8 8 0 0 1 8-8h5M96 11h5a8 8 0 0 1 8 8v5M109 96v5a8 8 0 0 1-8 8h-5M24 109h-5a8 8 0 0 1-8-8v-5"
-        {...INK_LINE}
-        stroke={PAPER}
-      />
+      <Rect x={22} y={2} width={PHONE_WIDTH} height={116} rx={14} fill="#1D7368" {...INK_LINE} />
+      <Path d="M53 10h14" {...INK_LINE} strokeWidth={4} />
+      <Circle cx={60} cy={54} r={doughRadius} fill={DOUGH} {...INK_LINE} />
       <G fill={PAPER} stroke="#C99A52" strokeWidth={2}>
-        <Circle cx={46} cy={46} r={5.5} />
-        <Circle cx={74} cy={52} r={3.5} />
-        <Circle cx={62} cy={77} r={4.5} />
-        <Circle cx={42} cy={68} r={2.5} />
-        <Circle cx={82} cy={71} r={2.2} />
+        <Circle cx={50} cy={43} r={4.5} />
+        <Circle cx={71} cy={48} r={3} />
+        <Circle cx={62} cy={67} r={3.8} />
+        <Circle cx={46} cy={60} r={2.2} />
       </G>
+      <Circle cx={60} cy={102} r={8} fill={PAPER} {...INK_LINE} />
     </Illustration>
   );
 }

@@ -5,9 +5,14 @@ import { findDoughCheck } from '@/db/doughCheckRepository';
 import { doughChecks } from '@/db/tables/doughChecks';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { DoughCheck } from '@/domain/doughCheck/doughCheck';
-import { findDoughCheckFields, type DoughObservation } from '@/domain/doughCheck/doughCheckRules';
+import {
+  addObservation,
+  findDoughCheckFields,
+  type DoughObservation,
+} from '@/domain/doughCheck/doughCheckRules';
 import { pickPhotos } from '@/features/photos/pickPhotos';
 import { useRecoveredPhotos } from '@/features/photos/pickRecovery';
+import { useLocalization } from '@/i18n/localization';
 import type { PhotoSource } from '@/services/photoPicker';
 import { useServices } from '@/services/ServicesProvider';
 import { runAction } from '@/ui/overlay/toast';
@@ -16,14 +21,14 @@ import { useHaptics } from '@/ui/useHaptics';
 import {
   analyzeDoughCheck,
   createDoughCheck,
-  deleteDoughCheckWithPhoto,
+  removeDoughCheck,
   type AnalysisFailure,
 } from './doughCheckActions';
 import { getDoughCheckPath, type DoughCheckParameters } from './doughCheckNavigation';
 import { requestUploadPermission } from './uploadConsent';
 
 export interface DoughCheckFlow {
-  /** Null until there is a photo. */
+  /** Null until there is a photo, and during a retake. */
   doughCheck: DoughCheck | null;
   isAnalyzing: boolean;
   failure: AnalysisFailure | null;
@@ -31,7 +36,7 @@ export interface DoughCheckFlow {
   setObservation: (observation: DoughObservation) => void;
   submitPhoto: (source: PhotoSource) => void;
   retry: () => void;
-  /** Deletes the unanalysed photo and returns to the framing advice. */
+  /** Returns to the framing advice. The unanalysed check stays until a new photo replaces it. */
   retake: () => void;
 }
 
@@ -42,25 +47,29 @@ export function useDoughCheckFlow({
 }: DoughCheckParameters): DoughCheckFlow {
   const services = useServices();
   const { clock, database } = services;
+  const { t } = useLocalization();
   const playHaptic = useHaptics();
   const [doughCheckId, setDoughCheckId] = useState(initialId);
   const [observation, setObservation] = useState<DoughObservation>(initialObservation);
   const [isAnalyzing, setIsAnalyzing] = useState(false);
   const [failure, setFailure] = useState<AnalysisFailure | null>(null);
+  const [isRetaking, setIsRetaking] = useState(false);
   const isRunning = useRef(false);
   const doughCheck = useDatabaseQuery([doughChecks], findDoughCheck, doughCheckId);
   const returnPath = getDoughCheckPath({ bakeId, ...observation });
 
   /** Ignores a call while an earlier one runs, so that a double tap uploads once. */
-  function runExclusively(action: () => Promise<void>): void {
+  function runExclusively(action: () => Promise<void>, failureMessage?: string): void {
     if (isRunning.current) return;
     isRunning.current = true;
-    runAction(() =>
-      action().finally(() => {
+    runAction(async () => {
+      try {
+        await action();
+      } finally {
         isRunning.current = false;
         setIsAnalyzing(false);
-      }),
-    );
+      }
+    }, failureMessage);
   }
 
   async function analyze(check: DoughCheck): Promise<void> {
@@ -78,16 +87,20 @@ export function useDoughCheckFlow({
     const check = await createDoughCheck(services, {
       bakeId,
       photoUri,
-      fields: { ...fields, ...observation },
+      fields: addObservation(fields, observation),
     });
     setDoughCheckId(check.id);
+    setIsRetaking(false);
+    if (doughCheck) removeDoughCheck(services, doughCheck);
     await analyze(check);
   }
 
-  useRecoveredPhotos(returnPath, (uris) => runExclusively(() => submitPickedPhoto(uris)));
+  useRecoveredPhotos(returnPath, (uris) =>
+    runExclusively(() => submitPickedPhoto(uris), t('journal.photos.addFailed')),
+  );
 
   return {
-    doughCheck,
+    doughCheck: isRetaking ? null : doughCheck,
     isAnalyzing,
     failure,
     observation,
@@ -96,11 +109,11 @@ export function useDoughCheckFlow({
       runExclusively(async () => {
         if (!(await requestUploadPermission(database))) return;
         await submitPickedPhoto(await pickPhotos(services, { source, maxCount: 1, returnPath }));
-      }),
+      }, t('journal.photos.addFailed')),
     retry: () =>
       runExclusively(async () => {
         if (doughCheck && (await requestUploadPermission(database))) await analyze(doughCheck);
       }),
-    retake: () => runAction(() => doughCheck && deleteDoughCheckWithPhoto(services, doughCheck)),
+    retake: () => setIsRetaking(true),
   };
 }

@@ -1,4 +1,9 @@
-import { deleteBakeLogDraft, findBakeLogDraft } from '@/db/bakeLogDraftRepository';
+import {
+  deleteBakeLogDraft,
+  findBakeLogDraft,
+  listBakeLogDrafts,
+  saveBakeLogDraft,
+} from '@/db/bakeLogDraftRepository';
 import {
   deleteBakeLog,
   findBakeLog,
@@ -8,18 +13,9 @@ import {
 import { addDeletionCandidates } from '@/db/photoDeletionRepository';
 import { bakeLogs } from '@/db/tables/bakeLogs';
 import { listPhotoFileNames, type BakeLog } from '@/domain/journal/bakeLog';
-import { createPhotoFileName } from '@/domain/photos';
+import type { RatingField } from '@/domain/journal/comparison';
+import { deleteUnusedPhotos } from '@/features/photos/photoFiles';
 import type { Services } from '@/services/services';
-
-import { deleteUnusedPhotos } from './photoCleanup';
-
-/** Copies a picked photo into storage. Until a draft or an entry names it, a launch deletes it. */
-export async function importJournalPhoto(services: Services, sourceUri: string): Promise<string> {
-  const fileName = createPhotoFileName(services.createId());
-  addDeletionCandidates(services.database, [fileName]);
-  await services.photoStorage.importPhoto(sourceUri, fileName);
-  return fileName;
-}
 
 export function discardDraft(services: Services, path: string): void {
   const draft = findBakeLogDraft(services.database, path);
@@ -42,6 +38,23 @@ export function submitBakeLog(
     deleteBakeLogDraft(database, path);
   });
   deleteUnusedPhotos(services, [...previousFileNames, ...listPhotoFileNames(bakeLog)]);
+}
+
+/** Also rates a draft of the entry, which would otherwise revert the rating when it is saved. */
+export function rateBakeLog(
+  { database }: Services,
+  bakeLog: BakeLog,
+  field: RatingField,
+  rating: number | null,
+): void {
+  database.write([bakeLogs], () => {
+    saveBakeLog(database, { ...bakeLog, [field]: rating });
+    for (const { path, values } of listBakeLogDrafts(database)) {
+      if (values.id === bakeLog.id) {
+        saveBakeLogDraft(database, { path, values: { ...values, [field]: rating } });
+      }
+    }
+  });
 }
 
 export interface PendingDeletion {

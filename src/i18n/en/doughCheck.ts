@@ -2,10 +2,10 @@ export const doughCheck = {
   title: 'Dough check',
   open: 'Check dough',
   history: 'Dough checks',
-  framing: {
-    title: 'Fill the circle',
+  framingAdvice: {
+    title: 'Centre it and come close',
     message:
-      'One dough, from straight above, in good light. Keep hands and tools out of the picture.',
+      'Shoot one dough from straight above, so it nearly fills the picture’s width. Find good light, and keep hands and tools out.',
   },
   riseQuestion: 'How much has it risen?',
   questionHint: 'Optional, and it makes the verdict much surer.',

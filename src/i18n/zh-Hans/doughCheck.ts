@@ -4,9 +4,9 @@ export const doughCheck: Translation<'doughCheck'> = {
   title: '面团检测',
   open: '检测面团',
   history: '面团检测记录',
-  framing: {
-    title: '让面团填满圆圈',
-    message: '在光线充足处从正上方拍一个面团，别让手和工具入镜。',
+  framingAdvice: {
+    title: '对准正中，靠近拍',
+    message: '从正上方拍一个面团，让它几乎占满画面的宽度。光线要充足，别让手和工具入镜。',
   },
   riseQuestion: '面团涨了多少？',
   questionHint: '选填，填了判断会准得多。',

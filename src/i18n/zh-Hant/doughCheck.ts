@@ -4,9 +4,9 @@ export const doughCheck: Translation<'doughCheck'> = {
   title: '麵團檢測',
   open: '檢測麵團',
   history: '麵團檢測紀錄',
-  framing: {
-    title: '讓麵團填滿圓圈',
-    message: '在光線充足的地方從正上方拍一個麵團，別讓手和工具入鏡。',
+  framingAdvice: {
+    title: '對準正中間，靠近拍',
+    message: '從正上方拍一個麵團，讓它幾乎佔滿畫面的寬度。光線要充足，別讓手和工具入鏡。',
   },
   riseQuestion: '麵團長高了多少？',
   questionHint: '選填，填了判斷會準很多。',

@@ -19,7 +19,7 @@ import { countUserRecipes } from '@/db/recipeRepository';
 import { getStoredSettings, updateSettings } from '@/db/settingsRepository';
 import { findStarter, saveStarter } from '@/db/starterRepository';
 import { exceedsFreeLimit } from '@/domain/backup/importPlan';
-import { deleteUnusedPhotos } from '@/features/journal/photoCleanup';
+import { deleteUnusedPhotos } from '@/features/photos/photoFiles';
 
 import { applyImport } from './importData';
 

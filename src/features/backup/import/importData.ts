@@ -10,7 +10,7 @@ import {
 import { scaleProgress, type ReportProgress } from '@/domain/backup/progress';
 import { listRecordPhotos } from '@/domain/backup/records';
 import type { ExportFile } from '@/domain/backup/snapshot';
-import { deleteUnusedPhotos } from '@/features/journal/photoCleanup';
+import { deleteUnusedPhotos } from '@/features/photos/photoFiles';
 import type { Services } from '@/services/services';
 
 import type { PhotoSource } from './openBackup';

@@ -7,7 +7,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
-import { findBakeLog, findPreviousBakeLog, saveBakeLog } from '@/db/bakeLogRepository';
+import { findBakeLog, findPreviousBakeLog } from '@/db/bakeLogRepository';
 import { bakeLogs } from '@/db/tables/bakeLogs';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { BakeLog } from '@/domain/journal/bakeLog';
@@ -26,10 +26,10 @@ import { Section } from '@/ui/Section';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
 
-import { openBake } from '../../bakes/bakeNavigation';
-import { DoughCheckHistory } from '../../dough-check/DoughCheckHistory';
-import { exportBakePdf } from '../../pdf/exportPdf';
-import { removeBakeLog } from '../bakeLogActions';
+import { openBake } from '@/features/bakes/bakeNavigation';
+import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
+import { exportBakePdf } from '@/features/pdf/exportPdf';
+import { rateBakeLog, removeBakeLog } from '../bakeLogActions';
 import { openComparison, openLogBake } from '../journalNavigation';
 import { formatCondition } from '../journalText';
 import { MissingEntryScreen } from '../MissingEntryScreen';
@@ -64,12 +64,15 @@ function ConditionTiles({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
 
 /** Ratings often wait until the loaf is cut, so they can be set here without opening the form. */
 function Ratings({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { t } = useLocalization();
 
   function saveRating(field: RatingField, rating: number | null): void {
-    saveBakeLog(database, { ...bakeLog, [field]: rating });
-    showToast({ message: t('journal.detail.rated'), onUndo: () => saveBakeLog(database, bakeLog) });
+    rateBakeLog(services, bakeLog, field, rating);
+    showToast({
+      message: t('journal.detail.rated'),
+      onUndo: () => rateBakeLog(services, bakeLog, field, bakeLog[field]),
+    });
   }
 
   return (

@@ -168,6 +168,15 @@ describe('photos', () => {
     ]);
   });
 
+  it('disables saving until the picker has delivered its photos', async () => {
+    await openForm();
+    services.photoPicker.pickPhotos.mockReturnValueOnce(new Promise(() => undefined));
+
+    await press('From library');
+
+    expect(screen.getByRole('button', { name: 'Save to journal' })).toBeDisabled();
+  });
+
   it('stops at six', async () => {
     await openForm();
 

@@ -13,6 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Confetti } from '@/ui/Confetti';
 import { PickerField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { BreadIllustration } from '@/ui/illustrations/BreadIllustration';
@@ -22,7 +23,6 @@ import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Text } from '@/ui/Text';
 
-import { Confetti } from '@/ui/Confetti';
 import type { LogBakeTarget } from '../journalNavigation';
 import { MissingEntryScreen } from '../MissingEntryScreen';
 import { RatingControl } from '../RatingControl';
@@ -30,6 +30,8 @@ import { ConditionFields } from './ConditionFields';
 import { loadFormSource, type FormSource } from './loadFormSource';
 import { PhotoFields } from './PhotoFields';
 import { useBakeLogForm } from './useBakeLogForm';
+
+const MIN_BAKED_AT = Date.UTC(1980, 0);
 
 function Celebration({ appearance }: { appearance: Appearance }): ReactNode {
   const { t } = useLocalization();
@@ -57,7 +59,13 @@ function BakedAtField({ control }: { control: Control<BakeLogFormValues> }): Rea
 
   async function chooseDate(): Promise<void> {
     const max = clock.getNow();
-    const bakedAt = await pickDateTime(dateTimePicker, { title, mode: 'date', value, min: 0, max });
+    const bakedAt = await pickDateTime(dateTimePicker, {
+      title,
+      mode: 'date',
+      value,
+      min: MIN_BAKED_AT,
+      max,
+    });
     // The picker keeps the time of day, which on today's date can be ahead of the clock.
     if (bakedAt !== null) onChange(Math.min(bakedAt, max));
   }

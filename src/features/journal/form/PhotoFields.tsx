@@ -24,7 +24,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import type { PhotoEditor } from './useBakeLogForm';
+import type { PhotoEditor } from './usePhotoEditor';
 
 interface AddPhotoTileProps {
   icon: Glyph;

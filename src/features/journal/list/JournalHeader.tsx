@@ -16,7 +16,7 @@ import { TabHeader } from '@/ui/screen/TabScreen';
 import { PendingEntries } from './PendingEntries';
 import { ProgressCard } from './ProgressCard';
 import { startNewEntry } from './startNewEntry';
-import { requestPro } from '../../paywall/requestPro';
+import { requestPro } from '@/features/paywall/requestPro';
 
 interface JournalHeaderProps {
   entryCount: number;

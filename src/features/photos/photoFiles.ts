@@ -1,15 +1,29 @@
 import { listBakeLogDrafts } from '@/db/bakeLogDraftRepository';
 import { listBakeLogPhotos } from '@/db/bakeLogRepository';
-import { listDeletionCandidates, removeDeletionCandidates } from '@/db/photoDeletionRepository';
+import { listDoughCheckPhotos } from '@/db/doughCheckRepository';
+import {
+  addDeletionCandidates,
+  listDeletionCandidates,
+  removeDeletionCandidates,
+} from '@/db/photoDeletionRepository';
 import { listPhotoFileNames } from '@/domain/journal/bakeLog';
+import { createPhotoFileName } from '@/domain/photos';
 import type { Services } from '@/services/services';
 
+/** Copies a picked photo into storage. Until a record or a draft names it, a launch deletes it. */
+export async function importPickedPhoto(services: Services, sourceUri: string): Promise<string> {
+  const fileName = createPhotoFileName(services.createId());
+  addDeletionCandidates(services.database, [fileName]);
+  await services.photoStorage.importPhoto(sourceUri, fileName);
+  return fileName;
+}
+
 /**
- * Deletes the files of deletion candidates that no entry or draft uses.
+ * Deletes the files of deletion candidates that no entry, dough check or draft uses.
  *
  * A photo becomes a candidate before its file is written, and in the transaction that takes it
- * out of an entry, so a kill at any point leaves no untracked file. The directory is never
- * scanned, which keeps the photos of dough checks and of a running import safe.
+ * out of a record, so a kill at any point leaves no untracked file. The directory is never
+ * scanned, so an empty or restored database cannot cause a deletion.
  *
  * Omit `fileNames` only at launch, when no Undo or pick is pending. A failure is logged, and the
  * next launch retries.
@@ -27,7 +41,7 @@ export function deleteUnusedPhotos(
       .filter((fileName) => requestedNames?.has(fileName) ?? true)
       .filter((fileName) => !draftFileNames.includes(fileName));
     if (candidates.length === 0) return;
-    const usedNames = new Set(listBakeLogPhotos(database));
+    const usedNames = new Set([...listBakeLogPhotos(database), ...listDoughCheckPhotos(database)]);
     for (const fileName of candidates) {
       if (!usedNames.has(fileName)) photoStorage.deletePhoto(fileName);
     }
