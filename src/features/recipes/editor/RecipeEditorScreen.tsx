@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import { findUserRecipe } from '@/db/recipeRepository';
@@ -13,10 +13,9 @@ import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form/TextField';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useSchemaForm } from '@/ui/form/useSchemaForm';
-import { runAction, showToast } from '@/ui/overlay/toast';
-import { navigateBack } from '@/ui/screen/navigateBack';
+import { useSheetForm } from '@/ui/form/useSheetForm';
+import { showToast } from '@/ui/overlay/toast';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Section } from '@/ui/Section';
@@ -36,17 +35,12 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactNode {
     recipeContentSchema,
     recipe ?? { ...DEFAULT_RECIPE_CONTENT, title: '' },
   );
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
-  const isClosing = useRef(false);
+  const { submit } = useSheetForm(form, saveContent, { onInvalid: reportErrors });
 
-  async function saveAndClose(content: RecipeContent): Promise<void> {
+  async function saveContent(content: RecipeContent): Promise<boolean> {
     const isSaved = await saveUserRecipe(services, recipeId, content);
-    // A double tap saves twice under one id, and must navigate once.
-    if (!isSaved || isClosing.current) return;
-    isClosing.current = true;
-    disableDiscardGuard();
-    navigateBack();
-    showToast({ message: t('recipes.toast.saved') });
+    if (isSaved) showToast({ message: t('recipes.toast.saved') });
+    return isSaved;
   }
 
   function reportErrors(errors: FieldErrors<RecipeContent>): void {
@@ -58,14 +52,7 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactNode {
   return (
     <SheetScreen
       title={t(recipe ? 'recipes.editor.editTitle' : 'recipes.editor.newTitle')}
-      footer={
-        <Button
-          fills
-          variant="primary"
-          label={t('recipes.editor.save')}
-          onPress={() => runAction(form.handleSubmit(saveAndClose, reportErrors))}
-        />
-      }
+      footer={<Button fills variant="primary" label={t('recipes.editor.save')} onPress={submit} />}
     >
       <ScrollBody>
         <BasicFields form={form} />
