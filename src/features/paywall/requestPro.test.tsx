@@ -2,6 +2,7 @@ import { grantPro } from '@test/fixtures/entitlement';
 import { advanceTimers, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { assertCanCreate } from '@/domain/tier';
 
@@ -21,7 +22,6 @@ function queryPaywall() {
 
 function saveSixthRecipe(isPro: boolean) {
   assertCanCreate('recipes', 5, isPro);
-  return 'recipe-id';
 }
 
 describe('requestPro', () => {
@@ -53,13 +53,26 @@ describe('requestPro', () => {
     expect(onResult).toHaveBeenCalledWith(false);
   });
 
-  it('resolves false for a second request while the paywall is open', async () => {
+  it('continues once after a double tap', async () => {
+    await renderApp();
+    const onResult = await startAction(() =>
+      Promise.all([requestPro('pdfExport'), requestPro('pdfExport')]),
+    );
+
+    await press('Subscribe');
+
+    expect(onResult).toHaveBeenCalledWith([false, true]);
+    expect(queryPaywall()).toBeNull();
+  });
+
+  it('opens the paywall again when another screen covers it', async () => {
     await renderApp();
     await startAction(() => requestPro('pdfExport'));
+    act(() => router.navigate('/recipes/country-loaf'));
 
-    const onResult = await startAction(() => requestPro('pdfExport'));
+    await startAction(() => requestPro('starters'));
 
-    expect(onResult).toHaveBeenCalledWith(false);
+    expect(screen.getByRole('heading', { name: 'Room for another jar' })).toBeOnTheScreen();
   });
 
   it('keeps the terms open when a payment is approved, and continues after them', async () => {
@@ -94,20 +107,22 @@ describe('requestPro', () => {
 describe('saveWithinLimit', () => {
   it('completes the save after a purchase', async () => {
     await renderApp();
-    const onResult = await startAction(() => saveWithinLimit(saveSixthRecipe));
+    const save = jest.fn(saveSixthRecipe);
+    const onResult = await startAction(() => saveWithinLimit(save));
 
     await press('Subscribe');
 
-    expect(onResult).toHaveBeenCalledWith({ result: 'recipe-id' });
+    expect(save).toHaveBeenLastCalledWith(true);
+    expect(onResult).toHaveBeenCalledWith(true);
   });
 
-  it('resolves null when the baker declines', async () => {
+  it('resolves false when the baker declines', async () => {
     await renderApp();
     const onResult = await startAction(() => saveWithinLimit(saveSixthRecipe));
 
     await press('Close');
 
-    expect(onResult).toHaveBeenCalledWith(null);
+    expect(onResult).toHaveBeenCalledWith(false);
   });
 
   it('rethrows an error that is not a limit', async () => {

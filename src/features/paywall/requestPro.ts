@@ -10,15 +10,16 @@ let resolveOpenRequest: ((isPro: boolean) => void) | null = null;
 
 /**
  * Resolves true at once for a Pro baker. Otherwise opens the paywall over the current screen and
- * resolves after it has closed: true after a purchase or a restore. A call made while the paywall
- * is open resolves false, so that a double tap continues only once.
+ * resolves after it has closed: true after a purchase or a restore. A later call resolves the
+ * earlier one with false, so that a double tap continues once, and a paywall left under the screen
+ * that a reminder opened blocks nothing.
  */
 export function requestPro(reason: PaywallReason): Promise<boolean> {
   if (getIsPro()) return Promise.resolve(true);
-  if (resolveOpenRequest) return Promise.resolve(false);
+  resolveOpenRequest?.(false);
   return new Promise((resolve) => {
     Keyboard.dismiss();
-    router.push({ pathname: '/paywall', params: { reason } });
+    router.navigate({ pathname: '/paywall', params: { reason } });
     resolveOpenRequest = resolve;
   });
 }
@@ -35,15 +36,15 @@ export function settleProRequest(): void {
 
 /**
  * Runs `save`. When it throws `FreeLimitError`, opens the paywall and runs `save` again after a
- * purchase or a restore. Resolves with `{ result }`, or null when nothing was saved.
+ * purchase or a restore. Resolves false when nothing was saved.
  */
-export async function saveWithinLimit<Result>(
-  save: (isPro: boolean) => Result | Promise<Result>,
-): Promise<{ result: Result } | null> {
+export async function saveWithinLimit(save: (isPro: boolean) => unknown): Promise<boolean> {
   try {
-    return { result: await save(getIsPro()) };
+    await save(getIsPro());
   } catch (error) {
     if (!(error instanceof FreeLimitError)) throw error;
-    return (await requestPro(error.resource)) ? { result: await save(true) } : null;
+    if (!(await requestPro(error.resource))) return false;
+    await save(true);
   }
+  return true;
 }

@@ -9,15 +9,14 @@ import type { Services } from '@/services/services';
 import { showToast } from '@/ui/overlay/toast';
 
 /** Opens the paywall at the free limit. Resolves false when nothing was saved. */
-export async function saveUserRecipe(
+export function saveUserRecipe(
   { database, clock }: Services,
   id: string,
   content: RecipeContent,
 ): Promise<boolean> {
-  const outcome = await saveWithinLimit((isPro) =>
+  return saveWithinLimit((isPro) =>
     saveRecipe(database, { ...content, id, source: 'user', updatedAt: clock.getNow() }, isPro),
   );
-  return outcome !== null;
 }
 
 /** Saves a copy under `copyId` and shows it in place of the current screen. */
