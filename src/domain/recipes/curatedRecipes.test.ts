@@ -1,7 +1,7 @@
 import { calculateSum } from '../math';
 import { calculateSchedule, calculateTotalMinutes } from '../schedule/schedule';
 import { languageSchema } from '../settings';
-import { findCuratedRecipe, listCuratedRecipes } from './curatedRecipes';
+import { findCuratedRecipe, findCuratedRecipes, listCuratedRecipes } from './curatedRecipes';
 import { DEFAULT_RECIPE_CONTENT, recipeCategorySchema, recipeSchema } from './recipe';
 
 const ROOM_CONDITIONS = { roomTempC: 24, strength: 'normal' };
@@ -162,6 +162,27 @@ describe('findCuratedRecipe', () => {
 
   it('returns null for an unknown id', () => {
     expect(findCuratedRecipe('en', 'unknown')).toBeNull();
+  });
+});
+
+describe('findCuratedRecipes', () => {
+  it('returns the same recipes as the list', () => {
+    expect(findCuratedRecipes('en', ['same-day-focaccia', 'country-loaf'])).toEqual([
+      findCuratedRecipe('en', 'country-loaf'),
+      findCuratedRecipe('en', 'same-day-focaccia'),
+    ]);
+  });
+
+  it('does not validate the other recipes', () => {
+    const path = '@/data/recipes/formulas/rye.json';
+    jest.resetModules();
+    jest.doMock(path, () => [{ id: 'invalid-formula' }]);
+    const curatedRecipes = jest.requireActual('./curatedRecipes');
+
+    const recipes = curatedRecipes.findCuratedRecipes('en', ['country-loaf']);
+    jest.dontMock(path);
+
+    expect(listIds(recipes)).toEqual(['country-loaf']);
   });
 });
 

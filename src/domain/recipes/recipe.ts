@@ -66,7 +66,7 @@ export const appearanceSchema = z.object({
   ]),
 });
 
-export const flourShareSchema = z.object({
+const flourShareSchema = z.object({
   type: flourTypeSchema,
   pct: createRangeSchema(RECIPE_RANGES.flourSharePct),
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
+import { findCuratedRecipes } from '@/domain/recipes/curatedRecipes';
 import { useLocalization } from '@/i18n/localization';
 import { Section } from '@/ui/Section';
 
@@ -11,7 +11,7 @@ const FIRST_BAKE_RECIPE_IDS = ['country-loaf', 'same-day-focaccia'];
 
 export function FirstBakeSuggestions(): ReactNode {
   const { t, language } = useLocalization();
-  const recipes = FIRST_BAKE_RECIPE_IDS.flatMap((id) => findCuratedRecipe(language, id) ?? []);
+  const recipes = useMemo(() => findCuratedRecipes(language, FIRST_BAKE_RECIPE_IDS), [language]);
   return (
     <Section title={t('recipes.firstBakes')}>
       {recipes.map((recipe) => (

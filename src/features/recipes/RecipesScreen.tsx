@@ -19,7 +19,7 @@ import { NoMatchingRecipes, NoUserRecipes, UserRecipesFooter } from './RecipeLis
 import { openRecipe, openRecipeEditor } from './recipeNavigation';
 import { RecipeRow } from './RecipeRow';
 import { RecipeSearchBox } from './RecipeSearchBox';
-import { useRecipeSearch, useUserRecipes } from './useRecipes';
+import { useRecipeSearch, useUserRecipeCount, useUserRecipes } from './useRecipes';
 
 const EMPTY_FILTER: RecipeFilter = { query: '', category: null };
 
@@ -41,13 +41,15 @@ export function RecipesScreen(): ReactNode {
   const bodyPadding = useBodyPadding();
   const [source, setSource] = useState<Recipe['source']>('curated');
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const userRecipes = useUserRecipes();
-  const matches = {
-    curated: useRecipeSearch(listCuratedRecipes(language), filter),
-    user: useRecipeSearch(userRecipes, filter),
-  };
+  const userRecipeCount = useUserRecipeCount();
+  const curatedMatches = useRecipeSearch(listCuratedRecipes(language), filter);
+  // Curated needs the user's recipes only when it has no match, to offer theirs.
+  const userRecipes = useUserRecipes({
+    isEnabled: source === 'user' || curatedMatches.length === 0,
+  });
+  const matches = { curated: curatedMatches, user: useRecipeSearch(userRecipes, filter) };
   const otherSource = source === 'curated' ? 'user' : 'curated';
-  const isCollectionEmpty = source === 'user' && userRecipes.length === 0;
+  const isCollectionEmpty = source === 'user' && userRecipeCount === 0;
 
   function addRecipe(): void {
     // The new recipe has to be visible when the editor closes.
@@ -57,7 +59,7 @@ export function RecipesScreen(): ReactNode {
   }
 
   const userSourceLabel = t(isPro ? 'recipes.list.mineWithCount' : 'recipes.list.mineWithLimit', {
-    total: formatNumber(userRecipes.length),
+    total: formatNumber(userRecipeCount),
     limit: FREE_LIMITS.recipes,
   });
 
@@ -114,7 +116,7 @@ export function RecipesScreen(): ReactNode {
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           source === 'user' && !isCollectionEmpty ? (
-            <UserRecipesFooter recipeCount={userRecipes.length} />
+            <UserRecipesFooter recipeCount={userRecipeCount} />
           ) : null
         }
         // Anchoring to a row would scroll the search box away as the results change.

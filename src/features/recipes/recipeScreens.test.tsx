@@ -46,6 +46,14 @@ describe('list', () => {
     expect(queryButton('Recipe 2')).toBeOnTheScreen();
   });
 
+  test('opens on Curated without parsing the rows of Mine', async () => {
+    const services = createTestServices();
+    addRecipes(services.database, 2);
+    services.database.orm.run("UPDATE recipes SET category = 'invalid'");
+    await renderApp(services, '/recipes');
+    expect(screen.getByRole('radio', { name: 'Mine · 2 of 5' })).toBeOnTheScreen();
+  });
+
   test('shows no limit with Pro', async () => {
     await renderWithRecipes(6, '/recipes', grantPro(createTestServices()));
     await press('Mine · 6', 'radio');
@@ -125,6 +133,15 @@ describe('detail', () => {
     await press('More actions');
     await press('Duplicate');
     expect(screen.getByRole('heading', { name: 'Recipe 1 (copy)' })).toBeOnTheScreen();
+  });
+
+  test('adds a recipe when a duplicate is duplicated', async () => {
+    const { database } = await renderWithRecipes(1, '/recipes/recipe-1');
+    await press('More actions');
+    await press('Duplicate');
+    await press('More actions');
+    await press('Duplicate');
+    expect(countUserRecipes(database)).toBe(3);
   });
 
   test('restores a deleted recipe on Undo', async () => {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { findRecipe, listUserRecipes } from '@/db/recipeRepository';
+import { countUserRecipes, findRecipe, listUserRecipes } from '@/db/recipeRepository';
 import { recipes as recipesTable } from '@/db/tables/recipes';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { Recipe } from '@/domain/recipes/recipe';
@@ -10,14 +10,24 @@ import {
   type RecipeFilter,
 } from '@/domain/recipes/recipeSearch';
 import { useLocalization } from '@/i18n/localization';
+import type { Database } from '@/services/database';
 
 /** The curated or user recipe with `recipeId`, or null when there is none. */
 export function useRecipe(recipeId: string): Recipe | null {
   return useDatabaseQuery([recipesTable], findRecipe, useLocalization().language, recipeId);
 }
 
-export function useUserRecipes(): Recipe[] {
-  return useDatabaseQuery([recipesTable], listUserRecipes);
+function listUserRecipesIfEnabled(database: Database, isEnabled: boolean): Recipe[] {
+  return isEnabled ? listUserRecipes(database) : [];
+}
+
+/** Reads and validates every row. With `isEnabled` false it reads nothing and returns no recipe. */
+export function useUserRecipes({ isEnabled = true } = {}): Recipe[] {
+  return useDatabaseQuery([recipesTable], listUserRecipesIfEnabled, isEnabled);
+}
+
+export function useUserRecipeCount(): number {
+  return useDatabaseQuery([recipesTable], countUserRecipes);
 }
 
 /** `recipes` is indexed again whenever its identity changes, so pass a stable array. */
