@@ -95,6 +95,18 @@ it('unlocks Pro even when the cache cannot be written', async () => {
   expect(getIsPro()).toBe(true);
 });
 
+it('keeps Pro on an offline foreground when the cache could not be written', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await launchApp(createTestServices());
+  services.database.orm.run('PRAGMA query_only = ON');
+  recordEntitlement(services, true);
+  services.network.isConnected = false;
+
+  await returnToForeground(services);
+
+  expect(getIsPro()).toBe(true);
+});
+
 describe('offline', () => {
   let services;
 

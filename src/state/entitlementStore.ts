@@ -17,6 +17,9 @@ export const useEntitlementStore = create<{ status: EntitlementStatus }>(() => (
 // Increases with each store query and each recorded answer, so that a late answer is discarded.
 let latestQueryNumber = 0;
 
+// Newer than the stored cache when the last write failed.
+let latestEntitlement: Entitlement | null = null;
+
 export function useIsPro(): boolean {
   return useEntitlementStore(({ status }) => status === 'pro');
 }
@@ -27,6 +30,7 @@ export function getIsPro(): boolean {
 
 /** A failed write is only logged: the store holds the purchase, and a full disk must not lock Pro. */
 function applyEntitlement({ database }: Services, entitlement: Entitlement | null): void {
+  latestEntitlement = entitlement;
   const status = getEntitlementStatus(entitlement);
   if (status !== useEntitlementStore.getState().status) useEntitlementStore.setState({ status });
   try {
@@ -40,11 +44,6 @@ function applyEntitlement({ database }: Services, entitlement: Entitlement | nul
 export function recordEntitlement(services: Services, isPro: boolean): void {
   latestQueryNumber += 1;
   applyEntitlement(services, createEntitlement(isPro, services.clock.getNow()));
-}
-
-function loadCachedEntitlement(services: Services): void {
-  const cached = findEntitlement(services.database);
-  applyEntitlement(services, cached && advanceEntitlement(cached, services.clock.getNow()));
 }
 
 /** Asks the store. Offline or after a failure, the cached value stays in use. Never rejects. */
@@ -63,10 +62,12 @@ export async function refreshEntitlement(services: Services): Promise<void> {
 /** Refreshes at launch, on foreground and when the store reports a change. Returns the unsubscriber. */
 export function startEntitlementSync(services: Services): () => void {
   function syncEntitlement(): void {
-    loadCachedEntitlement(services);
+    const now = services.clock.getNow();
+    applyEntitlement(services, latestEntitlement && advanceEntitlement(latestEntitlement, now));
     void refreshEntitlement(services);
   }
 
+  latestEntitlement = findEntitlement(services.database);
   syncEntitlement();
   const unsubscribeFromForeground = services.system.onForeground(syncEntitlement);
   const unsubscribeFromBilling = services.billing.onEntitlementChange(syncEntitlement);
