@@ -11,11 +11,11 @@ export const legal = {
   sections: {
     storage: {
       title: 'What’s on your phone',
-      text: 'Your bakes, starters, recipes, journal, photos and settings are stored on this phone, and we can’t see them. Reminders and widgets work on the phone too. Ovenward keeps a copy of each photo you add, without its location. Your phone’s own backup may include this data, under your Apple or Google account.',
+      text: 'Your bakes, starters, recipes, journal, photos and settings are stored on this phone, and we can’t see them. Reminders and widgets work on the phone too. Ovenward keeps a copy of each photo you add, without its location. Your phone’s own backup may include this data, under your Apple or Google account. Android’s cloud backup leaves out the photos.',
     },
     doughCheck: {
       title: 'Dough check',
-      text: 'This is the only feature that sends anything to us, and only when you ask for a check. It sends that photo, your language, the bake’s flour weight, hydration and room temperature, its stage and progress, and any rise or poke test you enter.\n\nOur server analyses them in memory, answers, and stores none of it. No third-party analysis service sees them. Your IP address is held briefly in memory to limit repeated requests. The server’s log records whether a request worked and how long it took, and not who sent it.',
+      text: 'This is the only feature that sends anything to us, only when you ask for a check, and it asks your permission the first time. It sends that photo, your language, the bake’s flour weight, hydration and room temperature, its stage and progress, whether the dough is in the fridge, and any rise or poke test you enter. The photo and the result stay on your phone with the bake.\n\nOur server analyses them in memory, answers, and stores none of it. No third-party analysis service sees them. Your IP address is held briefly in memory to limit repeated requests. The server’s log records whether a request worked and how long it took, and not who sent it.',
     },
     purchases: {
       title: 'Purchases',
@@ -23,11 +23,11 @@ export const legal = {
     },
     sharing: {
       title: 'Exports and email',
-      text: 'Exports, backups, PDFs and shared recipes go only where you send them. If you email us, we see your address and your message, with the app version and platform in its subject, and use them only to help you.',
+      text: 'Exports, backups, PDFs and shared recipes go only where you send them, and aren’t encrypted. A JSON export holds your records, dough check results and settings; a backup adds your photos. Neither holds your purchase.\n\nIf you email us, we see your address and your message, with the app version and platform in its subject, and use them only to help you.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Delete a record in the app, or delete the app to remove everything from this phone. We hold no copy, so export a backup first if you might want it again.',
+      text: 'Delete a record in the app, or choose Delete all data in Settings to remove everything from this phone. Files you’ve exported and your phone’s own backups stay where they are. We hold no copy, so back up first if you might want it again.',
     },
     subscription: {
       title: 'The Pro subscription',
