@@ -66,6 +66,11 @@ function findNextPhaseAt(lastFeeding: Feeding, times: PhaseTimes, now: number): 
   return changeTimes.length === 0 ? null : Math.min(...changeTimes);
 }
 
+/** The phase follows the average time to peak, so it can disagree with the peak just logged. */
+export function isNearLoggedPeak({ fedAt, hoursToPeak }: Feeding, now: number): boolean {
+  return hoursToPeak !== null && Math.abs(fedAt + hoursToPeak * HOUR_MS - now) <= PEAK_TOLERANCE_MS;
+}
+
 function listWarnings(health: HealthScore, isOverdue: boolean): StarterWarning[] {
   const { averageRiseRatio, score } = health;
   const warnings: StarterWarning[] = [];

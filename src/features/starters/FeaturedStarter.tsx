@@ -29,7 +29,7 @@ export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
     <>
       <Card tone="highlight">
         <Touchable
-          label={formatStarterLabel(localization, starter, status, now)}
+          label={formatStarterLabel(localization, { starter, access: 'writable' }, status, now)}
           onPress={() => openStarter(starter.id)}
           style={{ gap: spacing.sm }}
         >
@@ -47,7 +47,7 @@ export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
         </Touchable>
         <Row>
           {status && canRecordPeak(status.lastFeeding, now) && (
-            <RecordPeakButton feeding={status.lastFeeding} />
+            <RecordPeakButton feedingId={status.lastFeeding.id} />
           )}
           <FeedButton starter={starter} variant="ink" fills />
         </Row>

@@ -62,7 +62,7 @@ export function FeedingCycleCard({
         ))}
       </Row>
       <Text variant="caption" color="textMuted" style={styles.hint}>
-        {t('starters.feeding.repeatHint', {
+        {t(hasPeak ? 'starters.feeding.repeatHint' : 'starters.feeding.repeatFridgeHint', {
           seed: formatQuantity('weight', lastFeeding.seedG),
           flour: formatQuantity('weight', lastFeeding.flourG),
           water: formatQuantity('weight', lastFeeding.waterG),

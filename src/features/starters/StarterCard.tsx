@@ -63,7 +63,7 @@ export function StarterCard({ starter, access }: StarterEntry): ReactNode {
   return (
     <Card style={styles.card}>
       <Touchable
-        label={formatStarterLabel(localization, starter, status, now)}
+        label={formatStarterLabel(localization, { starter, access }, status, now)}
         onPress={() => openStarter(starter.id)}
         style={styles.link}
       >

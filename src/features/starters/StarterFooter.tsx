@@ -45,7 +45,7 @@ export function StarterFooter({ starter, access, status, now }: StarterFooterPro
         <>
           {status &&
             (canRecordPeak(status.lastFeeding, now) ? (
-              <RecordPeakButton feeding={status.lastFeeding} />
+              <RecordPeakButton feedingId={status.lastFeeding.id} />
             ) : (
               <FeedButton starter={starter} fills />
             ))}

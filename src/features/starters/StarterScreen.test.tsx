@@ -1,16 +1,16 @@
 import { getSaturdayAt } from '@test/fixtures/bakes';
+import { grantPro } from '@test/fixtures/entitlement';
 import { insertStarter } from '@test/fixtures/starters';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listFeedings } from '@/db/feedingRepository';
 import { DAY_MS } from '@/domain/time';
 
 const UNMEASURED = { riseRatio: null, hoursToPeak: null };
 
-async function renderStarter(feedingOverrides) {
-  const services = createTestServices();
+async function renderStarter(feedingOverrides, services = createTestServices()) {
   insertStarter(services.database, {}, feedingOverrides);
   return renderApp(services, '/starters/starter-1');
 }
@@ -141,6 +141,19 @@ describe('Peaked now', () => {
     expect(listFeedings(database)).toMatchObject([{ hoursToPeak: 5, riseRatio: null }]);
   });
 
+  it('asks for the rise once on a double tap', async () => {
+    await renderStarter([UNMEASURED]);
+    const button = screen.getByRole('button', { name: 'Peaked now' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await press('Save');
+
+    expect(screen.queryByRole('heading', { name: 'How high did it rise?' })).toBeNull();
+  });
+
   it('removes both values on Undo', async () => {
     const { database } = await renderStarter([UNMEASURED]);
 
@@ -163,6 +176,37 @@ describe('deleting a feeding', () => {
     await press(answer);
 
     expect(listFeedings(database)).toHaveLength(expectedCount);
+  });
+});
+
+describe('Export PDF', () => {
+  it('shares a PDF of this starter with Pro', async () => {
+    const { sharing } = await renderStarter([{}], grantPro(createTestServices()));
+
+    await press('More actions');
+    await press('Export PDF');
+
+    expect(sharing.shareFile.mock.calls[0][0].name).toBe('Juniper.pdf');
+  });
+
+  it('opens the paywall and prints nothing without Pro', async () => {
+    const { printer } = await renderStarter([{}]);
+
+    await press('More actions');
+    await press('Export PDF');
+
+    expect(screen.getByRole('heading', { name: 'Put it on paper' })).toBeOnTheScreen();
+    expect(printer.printToFile).not.toHaveBeenCalled();
+  });
+
+  it('continues after a purchase', async () => {
+    const { sharing } = await renderStarter([{}]);
+
+    await press('More actions');
+    await press('Export PDF');
+    await press('Subscribe');
+
+    expect(sharing.shareFile).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -131,6 +131,13 @@ describe('the card on Today', () => {
   });
 });
 
+it('says that Feed keeps a refrigerated starter in the fridge', async () => {
+  insertStarter(services.database, {}, [{ storage: 'fridge' }]);
+  await renderApp(services, '/starters');
+
+  expect(screen.getByText(/^Feed repeats .* back in the fridge\./)).toBeOnTheScreen();
+});
+
 describe('after Pro lapses', () => {
   beforeEach(() => {
     insertStarter(services.database, {}, [{}]);
@@ -142,6 +149,12 @@ describe('after Pro lapses', () => {
 
     expect(screen.getByRole('button', { name: 'Feed Juniper' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Feed Barnaby' })).toBeNull();
+  });
+
+  it('announces the other starter as read-only', async () => {
+    await renderApp(services, '/starters');
+
+    expect(screen.getByRole('button', { name: /^Barnaby, Read-only/ })).toBeOnTheScreen();
   });
 
   it('makes the chosen starter writable', async () => {

@@ -39,6 +39,14 @@ it('explains a logged peak that precedes the average', () => {
   );
 });
 
+it('explains a logged peak that follows the average', () => {
+  const feedings = [buildFeeding({ hoursToPeak: 9 }), buildFeeding({ fedAt: 0, hoursToPeak: 3 })];
+
+  expect(getReadinessMessage(feedings, getSaturdayAt('17:10'))).toBe(
+    'You logged a later peak than usual. Trust the jar: if it’s still domed, bake.',
+  );
+});
+
 it.each([
   [25, 50, 50, '1:2:2'],
   [30, 100, 60, '1:3.3:2'],

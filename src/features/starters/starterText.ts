@@ -5,8 +5,14 @@ import type { Feeding } from '@/domain/starters/feeding';
 import { calculateElapsedHours, type FeedingWeights } from '@/domain/starters/feedingRules';
 import type { HealthScore } from '@/domain/starters/healthScore';
 import type { Starter } from '@/domain/starters/starter';
-import type { StarterStatus, StarterWarning } from '@/domain/starters/starterStatus';
+import {
+  isNearLoggedPeak,
+  type StarterStatus,
+  type StarterWarning,
+} from '@/domain/starters/starterStatus';
 import type { Localization } from '@/i18n/localization';
+
+import type { StarterEntry } from './starterAccess';
 
 const RECOVERY_TEMP_C = 26;
 
@@ -70,6 +76,7 @@ function formatReadinessMessage(
     case 'atPeak':
       return t(`starters.readiness.atPeak${suffix}`, { time: formatInstant(status.readyUntil) });
     case 'pastPeak':
+      if (isNearLoggedPeak(lastFeeding, now)) return t('starters.readiness.pastPeakAtLoggedPeak');
       return t(`starters.readiness.pastPeak${suffix}`, { time: formatInstant(feedingDueAt) });
     case 'feedingOverdue':
       return t('starters.readiness.feedingOverdueDetail', {
@@ -141,13 +148,14 @@ export function formatHoursToPeak(
 /** Everything on a starter's card, for screen readers. */
 export function formatStarterLabel(
   localization: Localization,
-  starter: Starter,
+  { starter, access }: StarterEntry,
   status: StarterStatus | null,
   now: number,
 ): string {
+  const readiness = status?.isReady ? 'ready' : 'notReady';
   return [
     starter.name,
-    localization.t(status?.isReady ? 'starters.badge.ready' : 'starters.badge.notReady'),
+    localization.t(`starters.badge.${access === 'readOnly' ? access : readiness}`),
     formatPhaseSummary(localization, status, now),
     formatScoreSummary(localization, status?.health ?? null),
     ...(status?.warnings ?? []).map((warning) => describeWarning(localization, warning).title),

@@ -39,6 +39,8 @@ export const starters = {
     atPeakDetail: 'Best until about {{time}}',
     atPeakEstimate: 'Best until about {{time}} (estimate)',
     pastPeak: 'Past its peak',
+    pastPeakAtLoggedPeak:
+      'You logged a later peak than usual. Trust the jar: if it’s still domed, bake.',
     pastPeakDetail: 'Feed it before you bake. Next feeding due {{time}}.',
     pastPeakEstimate: 'An estimate, until you log a peak. Next feeding due {{time}}.',
     feedingOverdue: 'Hungry: time to feed',
@@ -107,6 +109,8 @@ export const starters = {
     listEmpty: 'No feedings yet. After the first, Feed repeats it in one tap.',
     feed: 'Feed',
     feedNamed: 'Feed {{name}}',
+    repeatFridgeHint:
+      'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water, back in the fridge. To wake it for a bake, open it and log a feeding at room temperature.',
     repeatHint: 'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water.',
     log: 'Log feeding',
     edit: 'Edit feeding',

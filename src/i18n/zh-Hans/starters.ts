@@ -39,6 +39,7 @@ export const starters: Translation<'starters'> = {
     atPeakDetail: '最好在 {{time}} 前使用',
     atPeakEstimate: '最好在 {{time}} 前使用（估算）',
     pastPeak: '已过峰值',
+    pastPeakAtLoggedPeak: '这次记录的峰值比平时晚。以罐里的状态为准：顶部还鼓着就可以用。',
     pastPeakDetail: '烘焙前请先喂养。下次喂养：{{time}}。',
     pastPeakEstimate: '尚未记录峰值，此为估算。下次喂养：{{time}}。',
     feedingOverdue: '饿了：该喂养了',
@@ -98,6 +99,8 @@ export const starters: Translation<'starters'> = {
     listEmpty: '还没有喂养记录。记下第一次后，点“喂养”即可一键重复。',
     feed: '喂养',
     feedNamed: '喂养{{name}}',
+    repeatFridgeHint:
+      '一键喂养：酵种 {{seed}}、面粉 {{flour}}、水 {{water}}，并放回冰箱。想唤醒它来烘焙，请打开它并记录一次室温喂养。',
     repeatHint: '一键喂养：酵种 {{seed}}、面粉 {{flour}}、水 {{water}}。',
     log: '记录喂养',
     edit: '编辑喂养记录',

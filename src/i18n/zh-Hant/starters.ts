@@ -39,6 +39,7 @@ export const starters: Translation<'starters'> = {
     atPeakDetail: '最好在 {{time}} 前使用',
     atPeakEstimate: '最好在 {{time}} 前使用（估計）',
     pastPeak: '已過高峰',
+    pastPeakAtLoggedPeak: '這次記錄的高峰比平常晚。以罐裡的狀態為準：頂部還鼓著就可以用。',
     pastPeakDetail: '烘焙前請先餵養。下次餵養：{{time}}。',
     pastPeakEstimate: '尚未記錄高峰，此為估計。下次餵養：{{time}}。',
     feedingOverdue: '餓了：該餵養了',
@@ -98,6 +99,8 @@ export const starters: Translation<'starters'> = {
     listEmpty: '還沒有餵養紀錄。記下第一次後，點「餵養」就能一鍵重複。',
     feed: '餵養',
     feedNamed: '餵養{{name}}',
+    repeatFridgeHint:
+      '一鍵餵養：酵種 {{seed}}、麵粉 {{flour}}、水 {{water}}，並放回冰箱。想喚醒它來烘焙，請點開它並記錄一次室溫餵養。',
     repeatHint: '一鍵餵養：酵種 {{seed}}、麵粉 {{flour}}、水 {{water}}。',
     log: '記錄餵養',
     edit: '編輯餵養紀錄',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Feeding } from '@/domain/starters/feeding';
 import type { Starter } from '@/domain/starters/starter';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
@@ -24,12 +23,12 @@ export function FeedButton({ starter, ...props }: FeedButtonProps): ReactNode {
   );
 }
 
-export function RecordPeakButton({ feeding }: { feeding: Feeding }): ReactNode {
+export function RecordPeakButton({ feedingId }: { feedingId: string }): ReactNode {
   const services = useServices();
   return (
     <Button
       label={useLocalization().t('starters.peak.action')}
-      onPress={() => runAction(() => recordPeak(services, feeding))}
+      onPress={() => runAction(() => recordPeak(services, feedingId))}
       fills
     />
   );

@@ -1,6 +1,15 @@
-import { deleteFeeding, listRecentFeedings, saveFeeding } from '@/db/feedingRepository';
+import {
+  deleteFeeding,
+  findFeeding,
+  listRecentFeedings,
+  saveFeeding,
+} from '@/db/feedingRepository';
 import type { Feeding } from '@/domain/starters/feeding';
-import { calculateElapsedHours, createNextFeeding } from '@/domain/starters/feedingRules';
+import {
+  calculateElapsedHours,
+  canRecordPeak,
+  createNextFeeding,
+} from '@/domain/starters/feedingRules';
 import type { Starter } from '@/domain/starters/starter';
 import { SECOND_MS } from '@/domain/time';
 import { getLocalization } from '@/i18n/localization';
@@ -38,9 +47,14 @@ export function repeatLastFeeding(services: Services, starter: Starter): void {
 }
 
 /** Saves the time to peak at once, so that it is kept when the question about the rise is dismissed. */
-export async function recordPeak({ database, clock }: Services, feeding: Feeding): Promise<void> {
+export async function recordPeak({ database, clock }: Services, feedingId: string): Promise<void> {
+  const now = clock.getNow();
+  const feeding = findFeeding(database, feedingId);
+  // The second tap of a double tap finds the peak already recorded.
+  if (!feeding || !canRecordPeak(feeding, now)) return;
+
   const { t, formatDuration } = getLocalization();
-  const hoursToPeak = calculateElapsedHours(feeding, clock.getNow());
+  const hoursToPeak = calculateElapsedHours(feeding, now);
   const duration = formatDuration(hoursToPeak * 60);
   saveFeeding(database, { ...feeding, hoursToPeak });
 
