@@ -26,6 +26,24 @@ it('lists planned and active bakes only', () => {
   expect(listRunningBakes(database).map(({ id }) => id)).toEqual(['active', 'planned']);
 });
 
+it('lists an unchanged running bake as the same object after another one changes', () => {
+  const database = createTestDatabase();
+  const eveningBake = buildBake({ id: 'evening', startAt: getSaturdayAt('18:00') });
+  saveBake(database, buildBake({ id: 'noon' }));
+  saveBake(database, eveningBake);
+  const [noonBake] = listRunningBakes(database);
+  saveBake(database, { ...eveningBake, roomTempC: 27 });
+  expect(listRunningBakes(database)[0]).toBe(noonBake);
+});
+
+it('lists the new content of a running bake that has changed', () => {
+  const database = createTestDatabase();
+  saveBake(database, buildBake());
+  listRunningBakes(database);
+  saveBake(database, { ...buildBake(), roomTempC: 27 });
+  expect(listRunningBakes(database)[0].roomTempC).toBe(27);
+});
+
 it('finds the bake with the latest start', () => {
   const database = createTestDatabase();
   saveBake(database, buildBake({ id: 'evening', startAt: getSaturdayAt('18:00') }));

@@ -12,15 +12,27 @@ export function findBake(database: Database, bakeId: string): Bake | null {
   return row ? bakeSchema.parse(row) : null;
 }
 
-/** Planned and active bakes, earliest start first. */
+/** The last result of `listRunningBakes`. The key is the row's whole content, so no entry goes stale. */
+let runningBakesByRowJson = new Map<string, Bake>();
+
+/**
+ * Planned and active bakes, earliest start first. A bake whose row has not changed is the same object
+ * as in the previous result, so it is neither parsed nor rendered again.
+ */
 export function listRunningBakes(database: Database): Bake[] {
-  return database.orm
+  const rows = database.orm
     .select()
     .from(bakes)
     .where(inArray(bakes.status, ['planned', 'active']))
     .orderBy(asc(bakes.startAt))
-    .all()
-    .map((row) => bakeSchema.parse(row));
+    .all();
+  runningBakesByRowJson = new Map(
+    rows.map((row) => {
+      const rowJson = JSON.stringify(row);
+      return [rowJson, runningBakesByRowJson.get(rowJson) ?? bakeSchema.parse(row)];
+    }),
+  );
+  return [...runningBakesByRowJson.values()];
 }
 
 /** Bakes of every status, earliest start first. */

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { listRunningBakes } from '@/db/bakeRepository';
 import { bakes } from '@/db/tables/bakes';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
-import { listFocusesByUrgency } from '@/domain/bakes/bakeFocus';
 import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
-import { RetardOffer } from '@/features/bakes/RetardOffer';
 import { useNowForBakes } from '@/features/bakes/useBakes';
 import { FirstBakeSuggestions } from '@/features/recipes/FirstBakeSuggestions';
 import { ReminderBanner } from '@/features/reminders/ReminderBanner';
@@ -18,16 +16,15 @@ import { JarIllustration } from '@/ui/illustrations/JarIllustration';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { TabHeader, TabScreen } from '@/ui/screen/TabScreen';
 
-import { BakeSummaryCard } from './BakeSummaryCard';
-import { FeaturedBakeCard } from './FeaturedBakeCard';
+import { RunningBakeCard } from './RunningBakeCard';
 import { useSettledOrder } from './useSettledOrder';
 
 export function TodayScreen(): ReactNode {
   const { t, formatDate } = useLocalization();
   const runningBakes = useDatabaseQuery([bakes], listRunningBakes);
   const now = useNowForBakes(runningBakes);
-  const focuses = useSettledOrder(listFocusesByUrgency(runningBakes, now));
-  const isEmpty = focuses.length === 0;
+  const sortedBakes = useSettledOrder(runningBakes, now);
+  const isEmpty = sortedBakes.length === 0;
   const planAction = { label: t('today.planBake'), onPress: () => router.navigate('/plan') };
   return (
     <TabScreen>
@@ -55,15 +52,8 @@ export function TodayScreen(): ReactNode {
             }}
           />
         )}
-        {focuses.map((focus, index) => (
-          <Fragment key={focus.bake.id}>
-            {index === 0 ? (
-              <FeaturedBakeCard focus={focus} now={now} />
-            ) : (
-              <BakeSummaryCard focus={focus} now={now} />
-            )}
-            <RetardOffer bake={focus.bake} />
-          </Fragment>
+        {sortedBakes.map((bake, index) => (
+          <RunningBakeCard key={bake.id} storedBake={bake} isFeatured={index === 0} />
         ))}
         <TodayStarterCard />
         {isEmpty && <FirstBakeSuggestions />}

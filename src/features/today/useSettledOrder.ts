@@ -1,25 +1,25 @@
 import { useEffect, useState } from 'react';
 
-import type { BakeFocus } from '@/domain/bakes/bakeFocus';
+import type { Bake } from '@/domain/bakes/bake';
+import { listFocusesByUrgency } from '@/domain/bakes/bakeFocus';
 
 const REORDER_DELAY_MS = 1500;
 
 /**
- * Returns `focuses` in their previous order until the new one has held for a moment. Otherwise a
- * Delay could swap two cards, and a quick second tap would delay the other bake.
+ * Sorts `storedBakes` by urgency, but keeps the previous order until the new one has held for
+ * `REORDER_DELAY_MS`. Otherwise a Delay could swap two cards, and a quick second tap would delay the
+ * other bake.
  */
-export function useSettledOrder(focuses: readonly BakeFocus[]): readonly BakeFocus[] {
-  const [settledIds, setSettledIds] = useState(() => focuses.map(({ bake }) => bake.id));
+export function useSettledOrder(storedBakes: readonly Bake[], now: number): Bake[] {
+  const idsByUrgency = listFocusesByUrgency(storedBakes, now).map(({ bake }) => bake.id);
+  const [settledIds, setSettledIds] = useState(idsByUrgency);
 
   useEffect(() => {
-    const ids = focuses.map(({ bake }) => bake.id);
-    if (ids.join() === settledIds.join()) return undefined;
-    const timer = setTimeout(() => setSettledIds(ids), REORDER_DELAY_MS);
+    if (idsByUrgency.join() === settledIds.join()) return undefined;
+    const timer = setTimeout(() => setSettledIds(idsByUrgency), REORDER_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [focuses, settledIds]);
+  }, [idsByUrgency, settledIds]);
 
-  if (focuses.some(({ bake }) => !settledIds.includes(bake.id))) return focuses;
-  return [...focuses].sort(
-    (first, second) => settledIds.indexOf(first.bake.id) - settledIds.indexOf(second.bake.id),
-  );
+  const ids = idsByUrgency.every((id) => settledIds.includes(id)) ? settledIds : idsByUrgency;
+  return ids.flatMap((id) => storedBakes.filter((bake) => bake.id === id));
 }
