@@ -1,9 +1,15 @@
 import { router } from 'expo-router';
 
+import { getBakeLink } from '@/features/reminders/links';
+
 export function openBake(bakeId: string): void {
-  router.navigate(`/bakes/${bakeId}`);
+  router.navigate(getBakeLink(bakeId));
+}
+
+export function replaceWithBake(bakeId: string): void {
+  router.replace(getBakeLink(bakeId));
 }
 
 export function openFullScreenStep(bakeId: string): void {
-  router.navigate(`/kitchen/${bakeId}`);
+  router.navigate({ pathname: '/kitchen/[id]', params: { id: bakeId } });
 }

@@ -45,14 +45,19 @@ const FormulaField = memo(function FormulaField({ control, name }: FormulaFieldP
 
 interface FieldGroupProps {
   control: Control<PlanValues>;
-  values: PlanValues;
+  /** Shows the room proof among the main fields, not the advanced ones. */
+  isProofMain: boolean;
 }
 
-function isProofMainField({ retardHours, baseRecipe, isProofProposed }: PlanValues): boolean {
+export function isProofMainField({
+  retardHours,
+  baseRecipe,
+  isProofProposed,
+}: PlanValues): boolean {
   return retardHours === 0 || isProofProposed || baseRecipe.proofMinutes > 0;
 }
 
-export function MainFields({ control, values }: FieldGroupProps): ReactNode {
+export function MainFields({ control, isProofMain }: FieldGroupProps): ReactNode {
   return (
     <StepperGrid>
       <FormulaField control={control} name="roomTempC" />
@@ -61,19 +66,19 @@ export function MainFields({ control, values }: FieldGroupProps): ReactNode {
       <FormulaField control={control} name="starterPct" />
       <FormulaField control={control} name="saltPct" />
       <FormulaField control={control} name="retardHours" />
-      {isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
+      {isProofMain && <FormulaField control={control} name="proofMinutes" />}
     </StepperGrid>
   );
 }
 
-export function AdvancedFields({ control, values }: FieldGroupProps): ReactNode {
+export function AdvancedFields({ control, isProofMain }: FieldGroupProps): ReactNode {
   return (
     <StepperGrid>
       <FormulaField control={control} name="autolyseMinutes" />
       <FormulaField control={control} name="foldSets" />
       <FormulaField control={control} name="bakeMinutes" />
       <FormulaField control={control} name="ovenTempC" />
-      {!isProofMainField(values) && <FormulaField control={control} name="proofMinutes" />}
+      {!isProofMain && <FormulaField control={control} name="proofMinutes" />}
     </StepperGrid>
   );
 }

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Scale from 'lucide-react-native/icons/scale';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import type { PlanValues } from '@/domain/planner/planValues';
+import { buildPlannedRecipe, type PlanValues } from '@/domain/planner/planValues';
 import type { RecipeContent } from '@/domain/recipes/recipe';
 import { useLocalization } from '@/i18n/localization';
 import { Icon } from '@/ui/Icon';
@@ -14,21 +14,29 @@ import { runAction } from '@/ui/overlay/toast';
 
 import { AdvancedFields } from './FormulaFields';
 import { LoafScalingForm } from './LoafScalingForm';
-import type { PlanSectionProps } from './planSection';
+import type { UpdatePlanValues } from './usePlanForm';
+
+interface OptionsSectionProps {
+  control: Control<PlanValues>;
+  isProofMain: boolean;
+  getValues: () => PlanValues;
+  updateValues: UpdatePlanValues;
+}
 
 /** The advanced fields open once and stay open, so that an invalid value is never hidden. */
-export function OptionsSection({
+export const OptionsSection = memo(function OptionsSection({
   control,
-  plan,
-  values,
+  isProofMain,
+  getValues,
   updateValues,
-}: PlanSectionProps & { control: Control<PlanValues> }): ReactNode {
+}: OptionsSectionProps): ReactNode {
   const { t } = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
 
   async function scaleByLoaves(): Promise<void> {
+    const values = getValues();
     const scaledRecipe = await showDialog<RecipeContent>(t('planner.loaves.title'), (close) => (
-      <LoafScalingForm recipe={plan.bakePlan.recipe} onScale={close} />
+      <LoafScalingForm recipe={buildPlannedRecipe(values)} onScale={close} />
     ));
     if (!scaledRecipe) return;
     const { flourG, yieldCount, extras } = scaledRecipe;
@@ -37,7 +45,7 @@ export function OptionsSection({
 
   return (
     <>
-      {isExpanded && <AdvancedFields control={control} values={values} />}
+      {isExpanded && <AdvancedFields control={control} isProofMain={isProofMain} />}
       <ListCard>
         {!isExpanded && (
           <ListRow
@@ -57,4 +65,4 @@ export function OptionsSection({
       </ListCard>
     </>
   );
-}
+});

@@ -77,6 +77,14 @@ describe('Start', () => {
     expect(listBakes(services.database)).toEqual([]);
   });
 
+  test('says that a bake backdated past its finish is over', async () => {
+    const services = await openPlan();
+    await chooseStart(services, Date.parse('2027-01-08T14:00'));
+    await press('Start');
+
+    expect(screen.getByText('Saved as a finished bake')).toBeVisible();
+  });
+
   test('accepts a start within the last 24 hours', async () => {
     const services = await openPlan();
     await chooseStart(services, getSaturdayAt('12:00'));

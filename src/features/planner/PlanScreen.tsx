@@ -2,21 +2,22 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { resolvePlan, type Plan } from '@/domain/planner/resolvePlan';
 import { calculateBulkMinutes } from '@/domain/schedule/bulkDuration';
+import { replaceWithBake } from '@/features/bakes/bakeNavigation';
 import { StepTimeline } from '@/features/bakes/timeline/StepTimeline';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { useSheetForm } from '@/ui/form/useSheetForm';
 import { Column } from '@/ui/layout';
-import { runAction, showToast } from '@/ui/overlay/toast';
+import { showToast } from '@/ui/overlay/toast';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { BulkCalibrationCard } from './BulkCalibrationCard';
-import { MainFields } from './FormulaFields';
+import { isProofMainField, MainFields } from './FormulaFields';
 import { IngredientSection } from './IngredientSection';
 import { OptionsSection } from './OptionsSection';
 import { OverviewCard } from './OverviewCard';
@@ -69,22 +70,22 @@ export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
   const { t } = useLocalization();
   const services = useServices();
   const [defaults] = useState(() => loadPlanDefaults(services.database, params));
-  const { form, values, updateValues } = usePlanForm(defaults.values);
+  const { form, values, getValues, updateValues } = usePlanForm(defaults.values);
   const context = usePlanContext();
   const plan = useMemo(() => resolvePlan(values, context), [values, context]);
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
-
-  const submit = form.handleSubmit(
-    (submittedValues) => startBake(services, submittedValues, context, disableDiscardGuard),
-    () => showToast({ tone: 'error', message: t('planner.fixValues') }),
+  const { submit } = useSheetForm(
+    form,
+    (validValues) => startBake(services, validValues, context),
+    {
+      onSaved: () => replaceWithBake(context.bakeId),
+      onInvalid: () => showToast({ tone: 'error', message: t('planner.fixValues') }),
+    },
   );
 
+  const isProofMain = isProofMainField(values);
   const sectionProps = { plan, values, updateValues };
   return (
-    <SheetScreen
-      title={t('planner.title')}
-      footer={<PlanFooter plan={plan} onStart={() => runAction(submit)} />}
-    >
+    <SheetScreen title={t('planner.title')} footer={<PlanFooter plan={plan} onStart={submit} />}>
       <ScrollBody>
         {defaults.isRecipeMissing && values.recipeId === null && (
           <Banner message={t('planner.recipe.missing')} />
@@ -96,10 +97,15 @@ export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
         <TimeSection {...sectionProps} />
         <OverviewCard plan={plan} />
         <PlanAlternatives {...sectionProps} />
-        <MainFields control={form.control} values={values} />
+        <MainFields control={form.control} isProofMain={isProofMain} />
         <DoughNotes plan={plan} values={values} />
         <TimingNotes plan={plan} />
-        <OptionsSection {...sectionProps} control={form.control} />
+        <OptionsSection
+          control={form.control}
+          isProofMain={isProofMain}
+          getValues={getValues}
+          updateValues={updateValues}
+        />
         <StarterSection {...sectionProps} starterOptions={context.starterOptions} />
         <BulkCalibrationCard />
         <StepPreview plan={plan} />

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-import { strengthSchema } from '@/domain/bakes/bake';
+import { strengthSchema, type Strength } from '@/domain/bakes/bake';
 import type { Plan, StarterOption } from '@/domain/planner/resolvePlan';
 import { StarterWarnings } from '@/features/starters/StarterWarnings';
 import { useLocalization, type Localization } from '@/i18n/localization';
@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 
 import { FeedingOffer } from './FeedingOffer';
 import type { PlanSectionProps } from './planSection';
+import type { UpdatePlanValues } from './usePlanForm';
 
 /** No id is empty, so this option value stands for a starter that the app does not track. */
 const UNTRACKED_STARTER = '';
@@ -35,6 +36,58 @@ function describeStrengthSource(
   );
 }
 
+interface StarterChoiceProps {
+  starterOptions: readonly StarterOption[];
+  starterId: string | null;
+  strength: Strength;
+  strengthSource: string;
+  updateValues: UpdatePlanValues;
+}
+
+const StarterChoice = memo(function StarterChoice({
+  starterOptions,
+  starterId,
+  strength,
+  strengthSource,
+  updateValues,
+}: StarterChoiceProps): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Card>
+      {starterOptions.length > 0 && (
+        <ChipGroup
+          label={t('planner.starter.title')}
+          options={[
+            ...starterOptions.map(({ starter }) => ({ value: starter.id, label: starter.name })),
+            { value: UNTRACKED_STARTER, label: t('planner.starter.none') },
+          ]}
+          value={starterId ?? UNTRACKED_STARTER}
+          onChange={(id) =>
+            updateValues({
+              starterId: id === UNTRACKED_STARTER ? null : id,
+              strengthOverride: null,
+            })
+          }
+        />
+      )}
+      <Field label={t('planner.starter.strength')}>
+        <SegmentedControl
+          label={t('planner.starter.strength')}
+          options={strengthSchema.options.map((value) => ({
+            value,
+            label: t(`common.strength.${value}`),
+          }))}
+          value={strength}
+          onChange={(strengthOverride) => updateValues({ strengthOverride })}
+        />
+        <Text variant="caption" color="textMuted">
+          {strengthSource}
+        </Text>
+      </Field>
+    </Card>
+  );
+});
+
 export function StarterSection({
   starterOptions,
   ...props
@@ -45,38 +98,13 @@ export function StarterSection({
   const { starterOption, starterStatus, bakePlan } = plan;
   return (
     <Section title={t('planner.starter.title')}>
-      <Card>
-        {starterOptions.length > 0 && (
-          <ChipGroup
-            label={t('planner.starter.title')}
-            options={[
-              ...starterOptions.map(({ starter }) => ({ value: starter.id, label: starter.name })),
-              { value: UNTRACKED_STARTER, label: t('planner.starter.none') },
-            ]}
-            value={bakePlan.starterId ?? UNTRACKED_STARTER}
-            onChange={(id) =>
-              updateValues({
-                starterId: id === UNTRACKED_STARTER ? null : id,
-                strengthOverride: null,
-              })
-            }
-          />
-        )}
-        <Field label={t('planner.starter.strength')}>
-          <SegmentedControl
-            label={t('planner.starter.strength')}
-            options={strengthSchema.options.map((value) => ({
-              value,
-              label: t(`common.strength.${value}`),
-            }))}
-            value={bakePlan.strength}
-            onChange={(strengthOverride) => updateValues({ strengthOverride })}
-          />
-          <Text variant="caption" color="textMuted">
-            {describeStrengthSource(localization, plan)}
-          </Text>
-        </Field>
-      </Card>
+      <StarterChoice
+        starterOptions={starterOptions}
+        starterId={bakePlan.starterId}
+        strength={bakePlan.strength}
+        strengthSource={describeStrengthSource(localization, plan)}
+        updateValues={updateValues}
+      />
       {starterStatus && <StarterWarnings warnings={starterStatus.warnings.slice(0, 1)} />}
       {starterOption?.isWritable && (
         <FeedingOffer {...props} starterName={starterOption.starter.name} />

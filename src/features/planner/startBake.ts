@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
-import { findBake, saveBake } from '@/db/bakeRepository';
+import { saveBake } from '@/db/bakeRepository';
+import type { Bake } from '@/domain/bakes/bake';
 import { createBake, isStartAtAllowed } from '@/domain/bakes/createBake';
 import { calculateEarliestFinishAt, isFinishUnreachable } from '@/domain/planner/planRequest';
 import type { PlanValues } from '@/domain/planner/planValues';
@@ -47,32 +46,28 @@ async function confirmPlan(
   );
 }
 
-/**
- * Saves the bake and replaces Plan with its detail screen. A second call with the same
- * `context.bakeId` does nothing. `onSaved` runs before the navigation.
- */
+function describeStart({ status, startAt }: Bake): string {
+  const { t, formatWeekdayTime } = getLocalization();
+  if (status === 'planned') return t('planner.scheduled', { time: formatWeekdayTime(startAt) });
+  return t(status === 'done' ? 'planner.alreadyFinished' : 'planner.started');
+}
+
+/** Saves the bake under `context.bakeId`. Resolves false when it saves nothing. */
 export async function startBake(
   services: Services,
   values: PlanValues,
   context: PlanContext,
-  onSaved: () => void,
-): Promise<void> {
-  const { database, clock } = services;
-  const { t, formatWeekdayTime } = getLocalization();
+): Promise<boolean> {
   const plan = await confirmPlan(services, values, context);
-  if (!plan || findBake(database, context.bakeId)) return;
-
-  const now = clock.getNow();
+  if (!plan) return false;
+  const now = services.clock.getNow();
   if (!isStartAtAllowed(plan.range.startAt, now)) {
-    return showToast({ tone: 'error', message: t('planner.time.tooOld') });
+    showToast({ tone: 'error', message: getLocalization().t('planner.time.tooOld') });
+    return false;
   }
   const bake = createBake(plan.bakePlan, now);
-  saveBake(database, bake);
-  onSaved();
-  router.replace(`/bakes/${bake.id}`);
-  const time = formatWeekdayTime(bake.startAt);
-  showToast({
-    message: bake.status === 'planned' ? t('planner.scheduled', { time }) : t('planner.started'),
-  });
+  saveBake(services.database, bake);
+  showToast({ message: describeStart(bake) });
   void requestReminderPermissionOnce(services);
+  return true;
 }

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import {
@@ -15,6 +15,8 @@ interface PlanForm {
   form: UseFormReturn<PlanValues>;
   /** The latest valid value of each field, so that the preview survives a half-typed number. */
   values: PlanValues;
+  /** Reads the values in an event handler, without rendering on each change. */
+  getValues: () => PlanValues;
   updateValues: UpdatePlanValues;
 }
 
@@ -45,5 +47,13 @@ export function usePlanForm(defaultValues: PlanValues): PlanForm {
     [form],
   );
 
-  return { form, values, updateValues: (changes) => setFormValues(form, changes) };
+  const updateValues = useCallback<UpdatePlanValues>(
+    (changes) => setFormValues(form, changes),
+    [form],
+  );
+  const getValues = useCallback(
+    () => replaceInvalidValues(form.getValues(), defaultValues),
+    [form, defaultValues],
+  );
+  return { form, values, getValues, updateValues };
 }

@@ -2,6 +2,7 @@ export const planner = {
   title: 'Plan a bake',
   start: 'Start',
   started: 'Your bake has started',
+  alreadyFinished: 'Saved as a finished bake',
   scheduled: 'Planned for {{time}}',
   fixValues: 'Check the values marked in red',
   bulk: 'Bulk',

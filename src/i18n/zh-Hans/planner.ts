@@ -4,6 +4,7 @@ export const planner: Translation<'planner'> = {
   title: '计划烘焙',
   start: '开始',
   started: '烘焙已开始',
+  alreadyFinished: '已保存为已完成的烘焙',
   scheduled: '已安排在{{time}}',
   fixValues: '请检查标红的数值',
   bulk: '主发酵',

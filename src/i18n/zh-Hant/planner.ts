@@ -4,6 +4,7 @@ export const planner: Translation<'planner'> = {
   title: '規劃烘焙',
   start: '開始',
   started: '烘焙已開始',
+  alreadyFinished: '已儲存為完成的烘焙',
   scheduled: '已排定在{{time}}',
   fixValues: '請檢查標成紅色的數值',
   bulk: '基礎發酵',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLocalization, type Localization } from '@/i18n/localization';
@@ -31,7 +31,8 @@ function describeState({ t }: Localization, state: MarkerState): string | null {
   return t(`bakes.timeline.${state === 'due' ? 'current' : state}`);
 }
 
-export function TimelineRow({
+// Plan rebuilds the timeline on each edit, and most rows stay as they are.
+export const TimelineRow = memo(function TimelineRow({
   at,
   title,
   state,
@@ -117,7 +118,7 @@ export function TimelineRow({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
   row: { borderRadius: radius.inset },
