@@ -87,6 +87,16 @@ it('defers to the method of a hearth loaf that has one', () => {
   );
 });
 
+it('defers to the method for shaping', () => {
+  expect(getInstruction('shape', { method: 'Round loosely, seam down.' })).toContain(
+    'Form it as the method says.',
+  );
+});
+
+it('folds a rye dough without stretching it', () => {
+  expect(getInstruction('fold', { category: 'rye' })).toContain('without stretching');
+});
+
 it.each(languageSchema.options)(
   'has a complete %s instruction for each shape and step',
   (language) => {

@@ -84,11 +84,12 @@ function describeTask(localization: Localization, bake: Bake, step: Step): strin
     case 'bulk':
       return describeStarterAddition(localization, bake);
     case 'fold':
-      return t('bakes.instruction.fold');
+      return t(recipe.category === 'rye' ? 'bakes.instruction.foldRye' : 'bakes.instruction.fold');
     case 'shape':
       return joinSentences(localization, [
         t('bakes.instruction.checkBeforeShaping', { rise: formatTargetRise(localization, bake) }),
-        t(`bakes.instruction.shape.${recipe.appearance.shape}`),
+        // Breads of one outline are formed in different ways, so a method takes precedence.
+        t(`bakes.instruction.shape.${recipe.method === '' ? recipe.appearance.shape : 'method'}`),
       ]);
     case 'retard':
       return t('bakes.instruction.moveToFridge');

@@ -43,8 +43,10 @@ export const bakes = {
     extras: 'Have ready for the dough: {{extras}}.',
     bulk: 'At {{temperature}}, look for about {{rise}} rise, a domed top and bubbles.',
     fold: 'With wet hands, stretch each side up and over the middle, then cover.',
+    foldRye: 'Turn the dough over on itself with a wet scraper, without stretching it.',
     checkBeforeShaping: 'Check the dough and shape if it has risen about {{rise}}.',
     shape: {
+      method: 'Form it as the method says.',
       boule: 'Form a tight round and set it seam up in a floured banneton.',
       batard: 'Roll a firm oval and set it seam up in a floured banneton.',
       pumpkin: 'Form a tight round, rest it in a floured banneton and have string ready.',

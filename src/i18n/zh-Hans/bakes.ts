@@ -45,8 +45,10 @@ export const bakes: Translation<'bakes'> = {
     extras: '备好要加入面团的材料：{{extras}}。',
     bulk: '室温 {{temperature}} 时，等面团涨高约 {{rise}}、表面隆起并冒泡。',
     fold: '手蘸水，把四边依次拉起、盖向中间，再盖好。',
+    foldRye: '用湿刮板把面团翻折过来，不要拉伸。',
     checkBeforeShaping: '先检查面团，涨高约 {{rise}} 就可以整形。',
     shape: {
+      method: '按做法整形。',
       boule: '整成紧实的圆形，收口朝上放入撒了粉的发酵篮。',
       batard: '卷成紧实的椭圆形，收口朝上放入撒了粉的发酵篮。',
       pumpkin: '整成紧实的圆形，放入撒了粉的发酵篮，并备好棉线。',

@@ -45,8 +45,10 @@ export const bakes: Translation<'bakes'> = {
     extras: '備好要拌入麵團的材料：{{extras}}。',
     bulk: '室溫 {{temperature}} 時，等麵團長高約 {{rise}}、表面鼓起並有氣泡。',
     fold: '手沾濕，把四邊輪流拉起、往中間摺，再蓋好。',
+    foldRye: '用沾濕的刮板把麵團翻摺過來，不要拉扯。',
     checkBeforeShaping: '先檢查麵團，長高約 {{rise}} 就可以整形。',
     shape: {
+      method: '依作法整形。',
       boule: '滾圓收緊，收口朝上放進撒了粉的發酵藤籃。',
       batard: '捲成緊實的橢圓形，收口朝上放進撒了粉的發酵藤籃。',
       pumpkin: '滾圓收緊，放進撒了粉的發酵藤籃，並備好棉線。',
