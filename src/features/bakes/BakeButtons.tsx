@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import type { Bake, Step } from '@/domain/bakes/bake';
 import { createStartEvent } from '@/domain/bakes/bakeEvents';
@@ -18,6 +18,23 @@ import { Text } from '@/ui/Text';
 import { runDelay, runMarkDone, runMarkFed, runStartNow } from './bakeCommands';
 import { getEventTitle, getStepTitle } from './stepTitles';
 import { useIsNarrow } from './useIsNarrow';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+/**
+ * Returns `runAction` for a button that takes on the next step once pressed. It ignores the second
+ * tap of a double tap, which would complete a step that the baker has not seen.
+ */
+function useSingleTapAction(): (action: () => unknown) => void {
+  const { clock } = useServices();
+  const lastTapAt = useRef(-Infinity);
+  return (action) => {
+    const now = clock.getNow();
+    if (Math.abs(now - lastTapAt.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastTapAt.current = now;
+    runAction(action);
+  };
+}
 
 function describeMarkDone(localization: Localization, bake: Bake, step: Step): string {
   const { t } = localization;
@@ -43,6 +60,7 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
   const localization = useLocalization();
   const services = useServices();
   const isNarrow = useIsNarrow();
+  const runOnce = useSingleTapAction();
   const { t } = localization;
   const { bake, status, step, event, completableStep } = focus;
   const isStartOverdue = status === 'overdue' && event.type === 'stepStart';
@@ -50,17 +68,17 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
   const startNow = {
     label: t('bakes.action.startNow'),
     icon: Play,
-    onPress: () => runAction(() => runStartNow(services, bake, step)),
+    onPress: () => runOnce(() => runStartNow(services, bake, step)),
   };
   const markFed = {
     label: t('bakes.action.markFed'),
     icon: Check,
-    onPress: () => runAction(() => runMarkFed(services, bake)),
+    onPress: () => runOnce(() => runMarkFed(services, bake)),
   };
   const markDone = completableStep && {
     label: t('bakes.action.markDone'),
     icon: Check,
-    onPress: () => runAction(() => runMarkDone(services, bake, completableStep)),
+    onPress: () => runOnce(() => runMarkDone(services, bake, completableStep)),
   };
   const nextAction = markDone ?? (event.type === 'feeding' ? markFed : startNow);
 

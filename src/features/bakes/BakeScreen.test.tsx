@@ -10,7 +10,7 @@ import { fillField, press } from '@test/renderApp';
 import { renderWithBakes } from '@test/renderWithBakes';
 import { act, screen } from 'expo-router/testing-library';
 
-import { saveBakeLog } from '@/db/bakeLogRepository';
+import { findBakeLogByBakeId, saveBakeLog } from '@/db/bakeLogRepository';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 
 const BAKE_URL = '/bakes/bake-1';
@@ -107,6 +107,15 @@ describe('Mark done', () => {
 
     expect(getStoredBake().status).toBe('done');
     expect(screen).toHavePathnameWithParams('/log-bake?bakeId=bake-1');
+  });
+
+  it('and Save log the bake, two taps from its last step', async () => {
+    const { services } = await openBakeAt(getSundayAt('08:55'));
+
+    await press('Mark done');
+    await press('Save to journal');
+
+    expect(findBakeLogByBakeId(services.database, 'bake-1').title).toBe('Country loaf');
   });
 });
 

@@ -111,6 +111,37 @@ describe('Delay 30 min', () => {
   });
 });
 
+describe('a double tap', () => {
+  it('on Mark done completes one fold', async () => {
+    const { getStoredBake } = await renderWithBakes([bulkBake], now);
+
+    await press('Mark done');
+    await press('Mark done');
+
+    expect(getStep(getStoredBake(), 'fold', 3).state).toBe('pending');
+  });
+
+  it('on Start now does not mark the mix done', async () => {
+    const plannedBake = buildBake({ startAt: getSaturdayAt('18:00') }, now);
+    const { getStoredBake } = await renderWithBakes([plannedBake], now);
+
+    await press('Start now');
+    await press('Mark done');
+
+    expect(getStep(getStoredBake(), 'mix').state).toBe('current');
+  });
+
+  it('is over after a second', async () => {
+    const { services, getStoredBake } = await renderWithBakes([bulkBake], now);
+    await press('Mark done');
+    await setClock(services, '2027-01-09T15:21:19');
+
+    await press('Mark done');
+
+    expect(getStep(getStoredBake(), 'fold', 3).state).toBe('done');
+  });
+});
+
 describe('a baker who overslept', () => {
   const retardBake = buildBake({}, getSaturdayAt('22:00'));
 
@@ -153,6 +184,17 @@ describe('several bakes', () => {
     await pressFirstDelay();
 
     expect(getFinishAt(getStoredBake())).toBe(getSundayAt('10:00'));
+  });
+
+  it('render only the card of the bake that changed', async () => {
+    await renderWithBakes([bulkBake, ryeBake], now);
+    const getRyeTitleProps = () =>
+      screen.UNSAFE_getByProps({ variant: 'heading', children: 'Rye' }).props;
+    const propsBeforeDelay = getRyeTitleProps();
+
+    await pressFirstDelay();
+
+    expect(getRyeTitleProps()).toBe(propsBeforeDelay);
   });
 
   it('reorder shortly after a delay', async () => {
