@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createThemedStyles } from '@/theme/theme';
 import { borderWidth, radius, spacing } from '@/theme/tokens';
@@ -13,6 +14,12 @@ export function FieldError({
   message: string | null;
   align?: TextProps['align'];
 }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message !== null && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (message === null) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" isBold color="danger" align={align}>

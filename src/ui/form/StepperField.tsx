@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 
 import { clamp, roundTo } from '@/domain/math';
 import { useLocalization } from '@/i18n/localization';
-import { createThemedStyles, useTheme } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 import { borderWidth, radius, spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
@@ -15,6 +15,7 @@ import { Text, useTextStyle } from '../Text';
 import { FieldError } from './Field';
 import { useNumberInput, type NumberInputOptions } from './useNumberInput';
 import { useRepeatWhileHeld } from './useRepeatWhileHeld';
+import { useSelectionColors } from './useSelectionColors';
 
 const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 
@@ -36,7 +37,6 @@ export function StepperField<Values extends FieldValues>({
   ...options
 }: StepperFieldProps<Values>): ReactNode {
   const { t } = useLocalization();
-  const { colors } = useTheme();
   const styles = useStyles();
   const { inputProps, unit, displayValue, setDisplayValue, error } = useNumberInput(options);
   const valueVariant = inputProps.value.length + unit.suffix.length > 6 ? 'numberSmall' : 'number';
@@ -91,7 +91,7 @@ export function StepperField<Values extends FieldValues>({
             <TextInput
               aria-label={label}
               accessibilityHint={unit.suffix}
-              selectionColor={colors.secondary}
+              {...useSelectionColors()}
               maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
               style={[inputStyle, styles.input]}
               {...inputProps}

@@ -7,6 +7,7 @@ import { getMaxFontSizeMultiplier, type TextVariant } from '@/theme/typography';
 
 import { useTextStyle } from '../Text';
 import { useFieldStyles } from './Field';
+import { useSelectionColors } from './useSelectionColors';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -42,7 +43,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.secondary}
+        {...useSelectionColors()}
         maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}
         onFocus={(event) => {
           setIsFocused(true);
