@@ -7,7 +7,7 @@ export type PhotoVariant = 'full' | 'thumbnail';
 export interface PhotoStorage {
   /** Re-encodes the image at `sourceUri`, which drops its location, within `PHOTO_LONG_EDGE_PX`. */
   importPhoto: (sourceUri: string, fileName: string) => Promise<void>;
-  /** Stores `bytes` unchanged, replacing any photo of that name. Rejects if they are no image. */
+  /** Stores `bytes` unchanged, replacing any photo of that name. */
   writeBytes: (fileName: string, bytes: Uint8Array) => Promise<void>;
   listFileNames: () => string[];
   hasPhoto: (fileName: string) => boolean;

@@ -66,11 +66,7 @@ it('loads photos after the documents directory moves', async () => {
 });
 
 it('leaves no file when moving the photo into storage fails', async () => {
-  const { move } = File.prototype;
-  jest
-    .spyOn(File.prototype, 'move')
-    .mockImplementationOnce(move)
-    .mockRejectedValueOnce(new Error('No space left'));
+  jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('No space left'));
 
   await expect(importImage()).rejects.toThrow('No space left');
 
@@ -86,13 +82,20 @@ it('stores bytes unchanged, with a thumbnail', async () => {
   expect(readImage('thumbnail').width).toBe(640);
 });
 
-it('keeps the existing photo when the new bytes are not an image', async () => {
+it('stores bytes that cannot be decoded without a thumbnail', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+  await photoStorage.writeBytes('a.jpg', new Uint8Array(3));
+
+  expect(listFiles(Paths.document)).toEqual(['photos/a.jpg']);
+});
+
+it('replaces the thumbnail with the photo', async () => {
   await importImage();
 
-  await expect(photoStorage.writeBytes('a.jpg', new Uint8Array(3))).rejects.toThrow();
+  await photoStorage.writeBytes('a.jpg', encodeImage({ width: 100, height: 100 }));
 
-  expect(readImage('full').width).toBe(2048);
-  expect(listFiles(Paths.cache)).toEqual([]);
+  expect(readImage('thumbnail').width).toBe(100);
 });
 
 it('rejects a name outside the photo directory', async () => {

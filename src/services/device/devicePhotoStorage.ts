@@ -47,17 +47,20 @@ async function encodeJpeg(sourceUri: string, maxLongEdgePx: number): Promise<Fil
   }
 }
 
-/** Moves a complete file from the cache into storage. The photo moves last, after its thumbnail. */
+async function createThumbnail(fileName: string): Promise<void> {
+  const thumbnail = await encodeJpeg(getFile(fileName, 'full').uri, PHOTO_LONG_EDGE_PX.thumbnail);
+  await thumbnail.move(getFile(fileName, 'thumbnail'));
+}
+
+/** Moves a complete file from the cache into storage. */
 async function storeCachedPhoto(photo: File, fileName: string): Promise<void> {
-  const thumbnail = await encodeJpeg(photo.uri, PHOTO_LONG_EDGE_PX.thumbnail);
   getDirectory('thumbnail').create({ intermediates: true, idempotent: true });
-  await thumbnail.move(getFile(fileName, 'thumbnail'), { overwrite: true });
-  try {
-    await photo.move(getFile(fileName, 'full'), { overwrite: true });
-  } catch (error) {
-    deleteIfPresent(getFile(fileName, 'thumbnail'));
-    throw error;
-  }
+  await photo.move(getFile(fileName, 'full'), { overwrite: true });
+  deleteIfPresent(getFile(fileName, 'thumbnail'));
+  // `getUri` falls back to the photo, so one undecodable file must not fail a whole restore.
+  await createThumbnail(fileName).catch((error: unknown) => {
+    console.warn(`Creating the thumbnail of ${fileName} failed`, error);
+  });
 }
 
 export function createDevicePhotoStorage(): PhotoStorage {
