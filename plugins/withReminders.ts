@@ -13,11 +13,16 @@ import {
 const ICON_SOURCE = 'assets/notification-icon.png';
 const ICON_DESTINATION = 'app/src/main/res/drawable-xxxhdpi/notification_icon.png';
 
-// Notifee ships its Android core in a Maven repository inside the npm package.
+// Notifee ships its Android core in a Maven repository inside the npm package, and depends on
+// version "+". Gradle asks every repository about such a version and fails when one is down, so
+// this one is exclusive.
 const NOTIFEE_REPOSITORY = `
 allprojects {
   repositories {
-    maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+    exclusiveContent {
+      forRepository { maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" } }
+      filter { includeGroup "app.notifee" }
+    }
   }
 }
 `;
