@@ -50,8 +50,8 @@ export interface WidgetPublication {
   /** What the Lock Screen widgets show in place of the timeline. Null for a Pro baker. */
   lockedContent: WidgetContent | null;
   isLiveCountdownOn: boolean;
-  /** The locale of the timers that the system formats. */
-  languageTag: string;
+  /** The language of the timers that the system formats: "en", "zh-Hans" or "zh-Hant". */
+  language: string;
   /** The name under which Android's settings list the live countdown. */
   channelName: string;
   /** Shown by a Live Activity that the app has not updated in time. */

@@ -13,6 +13,9 @@ import { getSettings } from '@/state/settingsStore';
 import { describeLock } from './widgetContent';
 import { buildWidgetTimeline, type WidgetSource } from './widgetTimeline';
 
+/** Android shows one entry and schedules the next, and translating entries is most of a run. */
+const MAX_ENTRY_COUNTS = { ios: Infinity, android: 2 };
+
 /** Why the last publication did not show in full. The widget settings explain it. */
 export const useWidgetStore = create<{ problem: 'blocked' | 'failed' | null }>(() => ({
   problem: null,
@@ -31,14 +34,15 @@ export function findWidgetStarter(database: Database): WidgetSource['starter'] {
   return starter ? { starter, feedings: listRecentFeedings(database, starter.id) } : null;
 }
 
-function buildPublication({ database, clock }: Services): WidgetPublication {
+function buildPublication({ database, clock, widgets }: Services): WidgetPublication {
   const localization = getLocalization();
   const source = { bakes: listRunningBakes(database), starter: findWidgetStarter(database) };
+  const maxEntryCount = MAX_ENTRY_COUNTS[widgets.platform];
   return {
-    timeline: buildWidgetTimeline(localization, source, clock.getNow()),
+    timeline: buildWidgetTimeline(localization, source, clock.getNow(), maxEntryCount),
     lockedContent: getIsPro() ? null : describeLock(localization),
     isLiveCountdownOn: getSettings().liveCountdownOn,
-    languageTag: localization.languageTag,
+    language: localization.language,
     channelName: localization.t('widgets.liveCountdown.title'),
     staleHint: localization.t('widgets.staleHint'),
   };

@@ -74,6 +74,15 @@ describe('a running bake', () => {
     ]);
   });
 
+  it('has only the current and the next entry on Android', async () => {
+    const services = createTestServices();
+    services.widgets.platform = 'android';
+    expect(await listEntries(launchWithBake(getSaturdayAt('17:00'), services))).toEqual([
+      '17:00 Shape · 19:10',
+      '19:10 Shape · Now',
+    ]);
+  });
+
   it('names the day of an event after midnight', async () => {
     expect(await getContent(launchWithBake(getSaturdayAt('22:00')))).toMatchObject({
       value: '07:30',

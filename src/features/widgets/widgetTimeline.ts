@@ -47,10 +47,11 @@ export function buildWidgetTimeline(
   localization: Localization,
   source: WidgetSource,
   now: number,
+  maxEntryCount = Infinity,
 ): WidgetTimeline {
   let state = getWidgetState(localization, source, now);
   const timeline: WidgetTimeline = [{ at: now, content: state.content }];
-  while (state.nextChangeAt !== null) {
+  while (state.nextChangeAt !== null && timeline.length < maxEntryCount) {
     const at = state.nextChangeAt;
     const previousJson = JSON.stringify(state.content);
     state = getWidgetState(localization, source, at);

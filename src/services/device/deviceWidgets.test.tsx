@@ -75,6 +75,11 @@ if (Platform.OS === 'ios') {
     });
   });
 
+  it('gives the timers a locale identifier that iOS lists', async () => {
+    await publishOnce({ settings: { language: 'zh-Hant' } });
+    expect(mockIos.timelines.HomeWidget[0].props.localeIdentifier).toBe('zh_Hant');
+  });
+
   it('gives a locked Lock Screen widget nothing of the bake', async () => {
     await publishOnce({ lockedContent: describeLock(getLocalization()) });
     expect(mockIos.timelines.LockScreenWidget.map(({ props }) => props.url)).toEqual([
@@ -131,6 +136,15 @@ if (Platform.OS === 'ios') {
     AppState.currentState = 'background';
     await widgets.publish(buildPublication({ now: getSaturdayAt('18:30') }));
     expect(listActivityIds()).toEqual(['activity-1']);
+  });
+
+  it('updates the activity of an earlier launch in the background', async () => {
+    await publishOnce();
+    AppState.currentState = 'background';
+    await publishOnce({ now: getSaturdayAt('19:15') });
+    expect(mockIos.activities).toMatchObject([
+      { id: 'activity-1', props: { content: { title: 'Shape' } } },
+    ]);
   });
 
   it.each([

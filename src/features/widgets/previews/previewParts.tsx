@@ -50,7 +50,7 @@ export function formatSystemTimer({ at, content: { countdown } }: WidgetEntry): 
 
 export function PreviewText({ tint, ...props }: TextProps & { tint: string }): ReactNode {
   const style = [{ color: tint }, props.variant === 'label' && { letterSpacing: 0.3 }];
-  return <Text allowFontScaling={false} numberOfLines={1} style={style} {...props} />;
+  return <Text maxFontSizeMultiplier={1} numberOfLines={1} style={style} {...props} />;
 }
 
 function ScaledToFit({ children }: { children: ReactNode }): ReactNode {

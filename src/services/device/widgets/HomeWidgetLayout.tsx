@@ -34,7 +34,7 @@ export function HomeWidgetLayout(props: WidgetProps, context: WidgetEnvironment)
   const rootModifiers = [
     frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: content ? 'leading' : 'center' }),
     foregroundStyle(palette.text),
-    environment('locale', props.languageTag ?? 'en'),
+    environment('locale', props.localeIdentifier ?? 'en'),
   ].concat(
     isBeforeIos17
       ? [padding({ all: 16 }), background(palette.fill)]

@@ -35,7 +35,7 @@ export function LockScreenWidgetLayout(
   const symbol = content ? content.symbol : 'timer';
   const rootModifiers = [
     containerBackground('clear', 'widget'),
-    environment('locale', props.languageTag ?? 'en'),
+    environment('locale', props.localeIdentifier ?? 'en'),
   ].concat(props.url ? [widgetURL(props.url)] : []);
 
   const styleText = (size: number, weight: 'bold' | 'medium'): ReturnType<typeof font>[] => [

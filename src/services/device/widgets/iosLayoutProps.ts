@@ -8,7 +8,7 @@ import type { WidgetContent } from '../../widgets';
 export interface WidgetProps {
   content?: WidgetContent;
   url?: string;
-  languageTag?: string;
+  localeIdentifier?: string;
 }
 
 export interface LiveActivityProps {

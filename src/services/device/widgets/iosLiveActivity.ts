@@ -40,10 +40,11 @@ export function createLiveActivityPublisher(): (
     const props = { content, staleContent: nextEntry?.content, staleHint };
     const staleDate = nextEntry && new Date(nextEntry.at);
     const canStart = AppState.currentState === 'active';
-    const isReusable =
-      started?.link === content.link && (!canStart || now - started.at < MAX_REUSE_AGE_MS);
+    const isReusable = started?.link === content.link && now - started.at < MAX_REUSE_AGE_MS;
+    // In the background no activity can be replaced, so any is kept. Dismissing a reminder launches
+    // the app there.
     const reusedActivity = activities.find(
-      (activity) => isReusable && activity.getId() === started?.id,
+      (activity) => !canStart || (isReusable && activity.getId() === started?.id),
     );
     await endActivities(activities.filter((activity) => activity !== reusedActivity));
     await reusedActivity?.update(props, staleDate);

@@ -14,11 +14,13 @@ import {
 
 function convertEntries(
   entries: WidgetEntry[],
-  languageTag: string,
+  language: string,
 ): WidgetTimelineEntry<WidgetProps>[] {
+  // @expo/ui ignores a locale outside `Locale.availableIdentifiers`, which have underscores.
+  const localeIdentifier = language.replace('-', '_');
   return entries.map(({ at, content }) => ({
     date: new Date(at),
-    props: { content, url: createURL(content.link), languageTag },
+    props: { content, url: createURL(content.link), localeIdentifier },
   }));
 }
 
@@ -30,12 +32,12 @@ export function createIosWidgets(): Widgets {
   return {
     platform: 'ios',
     async publish(publication) {
-      const { timeline, lockedContent, languageTag } = publication;
+      const { timeline, lockedContent, language } = publication;
       const lockScreenEntries = lockedContent
         ? [{ at: timeline[0].at, content: lockedContent }]
         : timeline;
-      homeWidget.updateTimeline(convertEntries(timeline, languageTag));
-      lockScreenWidget.updateTimeline(convertEntries(lockScreenEntries, languageTag));
+      homeWidget.updateTimeline(convertEntries(timeline, language));
+      lockScreenWidget.updateTimeline(convertEntries(lockScreenEntries, language));
       return await publishLiveActivity(publication);
     },
     // WidgetKit advances the timeline by itself.
