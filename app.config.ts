@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'] }],
     ['expo-image-picker', { microphonePermission: false }],
     [
