@@ -1,3 +1,7 @@
+import { buildBake, getSaturdayAt, getStep } from '@test/fixtures/bakes';
+import { grantPro } from '@test/fixtures/entitlement';
+import { advanceTimers, press, renderApp, setClock } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { screen } from '@testing-library/react-native';
 
 import { findBake, saveBake } from '@/db/bakeRepository';
@@ -5,10 +9,6 @@ import { listDoughChecksOfBake } from '@/db/doughCheckRepository';
 import { saveStoredValue } from '@/db/storedValueRepository';
 import { UPLOAD_CONSENT_KEY } from '@/features/dough-check/uploadConsent';
 import { PENDING_PICK_KEY } from '@/features/photos/pickPhotos';
-import { buildBake, getSaturdayAt, getStep } from '@test/fixtures/bakes';
-import { grantPro } from '@test/fixtures/entitlement';
-import { advanceTimers, press, renderApp, setClock } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 
 const CHECK_TIME = getSaturdayAt('18:40');
 

@@ -35,28 +35,31 @@ export function CaptureButtons({ flow }: { flow: DoughCheckFlow }): ReactNode {
   );
 }
 
-export function RetryButtons({
-  flow,
-  canRetake,
-}: {
+interface RetryButtonsProps {
   flow: DoughCheckFlow;
+  /** False once the dough is no longer fermenting. */
   canRetake: boolean;
-}): ReactNode {
+}
+
+/** Offers Retry only where sending the same photo again can succeed. */
+export function RetryButtons({ flow, canRetake }: RetryButtonsProps): ReactNode {
   const { t } = useLocalization();
-  const isPhotoAtFault =
-    flow.failure !== null && flow.failure !== 'offline' && flow.failure !== 'requestFailed';
-  const needsRetake = canRetake && isPhotoAtFault;
+  const { failure } = flow;
+  const canRetry = failure === null || failure === 'offline' || failure === 'requestFailed';
+  if (!canRetry && !canRetake) {
+    return <Button fills variant="primary" label={t('common.done')} onPress={navigateBack} />;
+  }
   return (
     <>
       {canRetake && (
         <Button
           fills
-          variant={needsRetake ? 'primary' : 'outlined'}
+          variant={canRetry ? 'outlined' : 'primary'}
           label={t('doughCheck.retake')}
           onPress={flow.retake}
         />
       )}
-      {!needsRetake && (
+      {canRetry && (
         <Button fills variant="primary" label={t('doughCheck.retry')} onPress={flow.retry} />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DoughCheckResponse, Verdict } from '@/domain/doughCheck/contract';
@@ -11,9 +11,11 @@ import { Card, type CardTone } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { ListCard } from '@/ui/ListRow';
 import { MethodList } from '@/ui/MethodList';
+import { PhotoViewer } from '@/ui/photo/PhotoViewer';
 import { StoredPhoto } from '@/ui/photo/StoredPhoto';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
 
 import { formatConfidence, listEvidence } from './doughCheckText';
 
@@ -33,16 +35,14 @@ interface DoughCheckResultProps {
 export function DoughCheckResult({ doughCheck, result }: DoughCheckResultProps): ReactNode {
   const localization = useLocalization();
   const { t, formatWeekdayTime } = localization;
+  const [isViewingPhoto, setIsViewingPhoto] = useState(false);
   return (
     <>
       <Card tone={VERDICT_TONES[result.verdict]} aria-live="polite">
         <Row gap="lg" wraps>
-          <StoredPhoto
-            fileName={doughCheck.photoFileName}
-            label={t('doughCheck.photo')}
-            isCompact
-            style={styles.photo}
-          />
+          <Touchable label={t('doughCheck.photo')} onPress={() => setIsViewingPhoto(true)}>
+            <StoredPhoto fileName={doughCheck.photoFileName} isCompact style={styles.photo} />
+          </Touchable>
           <Column gap="xs" style={styles.verdict}>
             <Text variant="label">{formatWeekdayTime(doughCheck.createdAt)}</Text>
             <Text role="heading" variant="title">
@@ -74,6 +74,13 @@ export function DoughCheckResult({ doughCheck, result }: DoughCheckResultProps):
         </Row>
         <Text color="textMuted">{t('doughCheck.basis.note')}</Text>
       </Section>
+      {isViewingPhoto && (
+        <PhotoViewer
+          photos={[{ fileName: doughCheck.photoFileName, caption: result.findings.aeration }]}
+          initialIndex={0}
+          onClose={() => setIsViewingPhoto(false)}
+        />
+      )}
     </>
   );
 }

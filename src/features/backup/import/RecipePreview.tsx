@@ -35,21 +35,21 @@ export function RecipePreview({ recipe, storedRecipe, onChoose }: RecipePreviewP
             </Text>
           </Column>
         </Row>
-        <Row wraps align="stretch">
-          <StatTile
-            label={t('common.formula.flour')}
-            value={formatQuantity('weight', recipe.flourG)}
-          />
-          <StatTile
-            label={t('common.formula.hydration')}
-            value={formatQuantity('percent', recipe.hydrationPct)}
-          />
-          <StatTile
-            label={t('common.formula.starter')}
-            value={formatQuantity('percent', recipe.starterPct)}
-          />
-        </Row>
       </Card>
+      <Row wraps align="stretch">
+        <StatTile
+          label={t('common.formula.flour')}
+          value={formatQuantity('weight', recipe.flourG)}
+        />
+        <StatTile
+          label={t('common.formula.hydration')}
+          value={formatQuantity('percent', recipe.hydrationPct)}
+        />
+        <StatTile
+          label={t('common.formula.starter')}
+          value={formatQuantity('percent', recipe.starterPct)}
+        />
+      </Row>
       {storedRecipe && (
         <Banner
           tint="warning"

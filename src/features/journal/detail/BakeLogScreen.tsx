@@ -12,6 +12,9 @@ import { bakeLogs } from '@/db/tables/bakeLogs';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { BakeLog } from '@/domain/journal/bakeLog';
 import { RATING_FIELDS, type RatingField } from '@/domain/journal/comparison';
+import { openBake } from '@/features/bakes/bakeNavigation';
+import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
+import { exportBakePdf } from '@/features/pdf/exportPdf';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
@@ -26,9 +29,7 @@ import { Section } from '@/ui/Section';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
 
-import { openBake } from '@/features/bakes/bakeNavigation';
-import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
-import { exportBakePdf } from '@/features/pdf/exportPdf';
+
 import { rateBakeLog, removeBakeLog } from '../bakeLogActions';
 import { openComparison, openLogBake } from '../journalNavigation';
 import { formatCondition } from '../journalText';

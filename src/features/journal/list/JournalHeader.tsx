@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
 import { canCreate, FREE_LIMITS } from '@/domain/tier';
+import { requestPro } from '@/features/paywall/requestPro';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { useIsPro } from '@/state/entitlementStore';
@@ -16,7 +17,6 @@ import { TabHeader } from '@/ui/screen/TabScreen';
 import { PendingEntries } from './PendingEntries';
 import { ProgressCard } from './ProgressCard';
 import { startNewEntry } from './startNewEntry';
-import { requestPro } from '@/features/paywall/requestPro';
 
 interface JournalHeaderProps {
   entryCount: number;
