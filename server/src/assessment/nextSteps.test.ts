@@ -38,6 +38,18 @@ describe('listNextSteps', () => {
     expect(listSteps(verdict, fields)[0]).toContain(expectedText);
   });
 
+  it.each([
+    ['under', { stage: 'bulk', progressRatio: 0.24, risePct: 50 }, 'unusual this early'],
+    ['perfect', { stage: 'bulk', progressRatio: 2, risePct: 30 }, 'short of the usual 50%'],
+    ['under', { stage: 'proof', progressRatio: 0.1, pokeResponse: 'slow' }, 'this early too'],
+  ])('explains why %s disagrees with the answer in %j', (verdict, fields, expectedText) => {
+    expect(listSteps(verdict, fields)[1]).toContain(expectedText);
+  });
+
+  it('allows for a cold retard after a finished room proof', () => {
+    expect(listSteps('perfect', { stage: 'proof' })).toContain(en.proof.chillIfPlanned);
+  });
+
   it('warns that a warm room is fast', () => {
     expect(listSteps('under', { stage: 'bulk', roomTempC: 28 })).toContain(en.room.warm);
   });

@@ -13,6 +13,8 @@ const PROOF_TO_BULK_RATIO = 0.4;
 const READY_WINDOW_RATIO = 0.1;
 /** Dough from the fridge hardly ferments until it has warmed for this long. */
 const WARM_UP_MINUTES = 30;
+/** A rise of at least this share of the target agrees with a `perfect` verdict. */
+const MIN_READY_RISE_RATIO = 0.8;
 const MINUTES_RANGE = { min: 15, max: 120 };
 const MAX_COOL_ROOM_TEMP_C = 20;
 const MIN_WARM_ROOM_TEMP_C = 27;
@@ -47,11 +49,20 @@ function calculateTiming(fields: DoughCheckFields, bulkRatio: number): Timing {
 
 function listBulkSteps(verdict: Verdict, fields: DoughCheckFields, { bulk }: Messages): string[] {
   const { waitMinutes, windowMinutes } = calculateTiming(fields, 1);
-  const signs = bulk.signs(calculateTargetRisePct(fields.roomTempC));
+  const { risePct, roomTempC } = fields;
+  const targetRisePct = calculateTargetRisePct(roomTempC);
+  // Elapsed time can outweigh the reported rise, and the advice must then explain the conflict.
+  const hasReachedRise = risePct !== undefined && risePct >= targetRisePct;
+  const isRiseBehind = risePct !== undefined && risePct < targetRisePct * MIN_READY_RISE_RATIO;
+  const signs = bulk.signs(targetRisePct);
   const batchSteps = fields.flourG >= MIN_LARGE_BATCH_FLOUR_G ? [bulk.divideBatch] : [];
   return {
-    under: [bulk.wait(waitMinutes), signs],
-    perfect: [bulk.shapeSoon(windowMinutes), signs, ...batchSteps],
+    under: [bulk.wait(waitMinutes), hasReachedRise ? bulk.risenEarly : signs],
+    perfect: [
+      bulk.shapeSoon(windowMinutes),
+      isRiseBehind ? bulk.riseBehind(targetRisePct) : signs,
+      ...batchSteps,
+    ],
     over: [bulk.shapeNow, bulk.shortenProof, bulk.rescue, ...batchSteps],
   }[verdict];
 }
@@ -59,8 +70,11 @@ function listBulkSteps(verdict: Verdict, fields: DoughCheckFields, { bulk }: Mes
 function listProofSteps(verdict: Verdict, fields: DoughCheckFields, { proof }: Messages): string[] {
   const { waitMinutes, windowMinutes } = calculateTiming(fields, PROOF_TO_BULK_RATIO);
   return {
-    under: [proof.wait(waitMinutes), proof.signs],
-    perfect: [proof.bakeSoon(windowMinutes), proof.chillDuringPreheat],
+    under: [
+      proof.wait(waitMinutes),
+      fields.pokeResponse === 'slow' ? proof.slowPokeEarly : proof.signs,
+    ],
+    perfect: [proof.bakeSoon(windowMinutes), proof.chillDuringPreheat, proof.chillIfPlanned],
     over: [proof.bakeNow, proof.chillDuringPreheat, proof.scoreShallow],
   }[verdict];
 }

@@ -34,6 +34,10 @@ export const en = {
       `Keep it covered for another ${minutes} minutes, then check again.`,
     signs: (risePct: number): string =>
       `In your kitchen, bulk is done when the dough has grown by about ${risePct}% and wobbles when you shake the bowl.`,
+    risenEarly:
+      'That much rise is unusual this early, so check your starting mark. If the dough also wobbles when you shake the bowl, trust it and shape.',
+    riseBehind: (risePct: number): string =>
+      `The rise is short of the usual ${risePct}%. If the dough doesn’t wobble when you shake the bowl, give it longer.`,
     shapeSoon: (minutes: number): string =>
       `Shape within the next ${minutes} minutes, gently, to keep the gas in.`,
     shapeNow: 'Shape now, with a light touch and a well-floured bench.',
@@ -46,6 +50,9 @@ export const en = {
       `Let it proof, covered, for another ${minutes} minutes, then check again.`,
     signs:
       'It’s ready when a floured fingertip leaves a dent that fills back slowly and only partly.',
+    slowPokeEarly:
+      'Soft dough can fill a dent slowly this early too. Wait until the loaf also looks puffed.',
+    chillIfPlanned: 'If a cold retard comes next, put it in the fridge now instead.',
     bakeSoon: (minutes: number): string => `Aim to bake within the next ${minutes} minutes.`,
     bakeNow: 'Bake as soon as the oven is hot.',
     chillDuringPreheat:

@@ -32,6 +32,10 @@ export const zhHans: Messages = {
   bulk: {
     wait: (minutes) => `盖好，再发酵 ${minutes} 分钟后重新检查。`,
     signs: (risePct) => `按你的室温，面团体积增加约 ${risePct}%、晃盆时会颤动，主发酵就完成了。`,
+    risenEarly:
+      '这么早就涨到这个程度并不常见，请核对起始标记。如果晃盆时面团也会颤动，就以面团为准，开始整形。',
+    riseBehind: (risePct) =>
+      `涨幅还不到通常的 ${risePct}%。如果晃盆时面团不会颤动，就再多等一会儿。`,
     shapeSoon: (minutes) => `在 ${minutes} 分钟内整形，动作要轻，留住气体。`,
     shapeNow: '现在就整形，台面多撒些手粉，手法要轻。',
     shortenProof: '整形后马上冷藏，或把室温下的最后发酵缩短到 30 分钟。',
@@ -41,6 +45,8 @@ export const zhHans: Messages = {
   proof: {
     wait: (minutes) => `盖好，让最后发酵再进行 ${minutes} 分钟，然后重新检查。`,
     signs: '手指沾粉轻按，凹痕缓慢回弹且留有浅印，就发好了。',
+    slowPokeEarly: '面团较软时，刚开始也可能回弹缓慢。等它看起来也鼓起来再烤。',
+    chillIfPlanned: '如果接下来要冷藏发酵，就改为现在放进冰箱。',
     bakeSoon: (minutes) => `尽量在 ${minutes} 分钟内入炉。`,
     bakeNow: '烤箱一热好就入炉。',
     chillDuringPreheat: '如果烤箱还没热好，预热期间先把面团放进冰箱冷藏。',

@@ -33,6 +33,10 @@ export const zhHant: Messages = {
     wait: (minutes) => `蓋好，再發酵 ${minutes} 分鐘後重新檢查。`,
     signs: (risePct) =>
       `以你的室溫來說，麵團體積增加約 ${risePct}%、搖動容器時會晃動，基礎發酵就完成了。`,
+    risenEarly:
+      '這麼早就長到這個高度並不常見，請確認起始記號。如果搖動容器時麵團也會晃動，就以麵團為準，開始整形。',
+    riseBehind: (risePct) =>
+      `膨脹幅度還不到一般的 ${risePct}%。如果搖動容器時麵團不會晃動，就再多等一下。`,
     shapeSoon: (minutes) => `在 ${minutes} 分鐘內整形，動作放輕，把氣體留住。`,
     shapeNow: '現在就整形，工作檯多撒些手粉，手法要輕。',
     shortenProof: '整形後馬上冷藏，或把室溫下的最後發酵縮短到 30 分鐘。',
@@ -42,6 +46,8 @@ export const zhHant: Messages = {
   proof: {
     wait: (minutes) => `蓋好，讓最後發酵再進行 ${minutes} 分鐘，然後重新檢查。`,
     signs: '手指沾粉輕壓，凹痕慢慢回彈並留下淺印，就是發好了。',
+    slowPokeEarly: '麵團比較軟的話，一開始也可能回彈得慢。等它看起來也膨起來再烤。',
+    chillIfPlanned: '如果接下來要冷藏發酵，就改成現在放進冰箱。',
     bakeSoon: (minutes) => `盡量在 ${minutes} 分鐘內進爐。`,
     bakeNow: '烤箱一預熱好就進爐。',
     chillDuringPreheat: '如果烤箱還不夠熱，預熱時先把麵團放進冰箱冷藏。',

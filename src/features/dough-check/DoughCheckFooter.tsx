@@ -8,7 +8,7 @@ import { findDoughCheckAction, isUnderAsExpected } from '@/domain/doughCheck/dou
 import { runDelay, runStartNow } from '@/features/bakes/bakeCommands';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonVariant } from '@/ui/Button';
 import { runAction } from '@/ui/overlay/toast';
 import { navigateBack } from '@/ui/screen/navigateBack';
 
@@ -35,6 +35,11 @@ export function CaptureButtons({ flow }: { flow: DoughCheckFlow }): ReactNode {
   );
 }
 
+function DoneButton({ variant = 'primary' }: { variant?: ButtonVariant }): ReactNode {
+  const { t } = useLocalization();
+  return <Button fills variant={variant} label={t('common.done')} onPress={navigateBack} />;
+}
+
 interface RetryButtonsProps {
   flow: DoughCheckFlow;
   /** False once the dough is no longer fermenting. */
@@ -46,9 +51,7 @@ export function RetryButtons({ flow, canRetake }: RetryButtonsProps): ReactNode 
   const { t } = useLocalization();
   const { failure } = flow;
   const canRetry = failure === null || failure === 'offline' || failure === 'requestFailed';
-  if (!canRetry && !canRetake) {
-    return <Button fills variant="primary" label={t('common.done')} onPress={navigateBack} />;
-  }
+  if (!canRetry && !canRetake) return <DoneButton />;
   return (
     <>
       {canRetake && (
@@ -90,12 +93,7 @@ export function ResultButtons({ doughCheck, bake, now }: ResultButtonsProps): Re
 
   return (
     <>
-      <Button
-        fills
-        variant={isActionAdvised ? 'outlined' : 'primary'}
-        label={t('common.done')}
-        onPress={navigateBack}
-      />
+      {isActionAdvised && <DoneButton variant="outlined" />}
       {action && (
         <Button
           fills
@@ -104,6 +102,7 @@ export function ResultButtons({ doughCheck, bake, now }: ResultButtonsProps): Re
           onPress={() => runAction(applyAction)}
         />
       )}
+      {!isActionAdvised && <DoneButton />}
     </>
   );
 }

@@ -3,9 +3,9 @@ export const doughCheck = {
   open: 'Check dough',
   history: 'Dough checks',
   framingAdvice: {
-    title: 'Centre it and come close',
+    title: 'Come in close',
     message:
-      'Shoot one dough from straight above, so it nearly fills the picture’s width. Find good light, and keep hands and tools out.',
+      'Centre one dough from straight above, almost edge to edge. Good light, no hands or tools.',
   },
   riseQuestion: 'How much has it risen?',
   questionHint: 'Optional, and it makes the verdict much surer.',
@@ -25,7 +25,7 @@ export const doughCheck = {
   retakeAdvice: {
     tooDark: 'The photo is too dark. Move to a window or turn on a light.',
     tooBlurred: 'The photo is blurred. Hold still, and tap the dough to focus.',
-    notDough: 'We couldn’t find the dough. Centre it and come closer.',
+    notDough: 'We couldn’t find the dough. Come in closer.',
     photoMissing: 'The photo is no longer on this phone. Take a new one.',
   },
   retry: 'Retry',
