@@ -1,6 +1,6 @@
 import type { Bake } from '@/domain/bakes/bake';
-import { calculateRealBulkMinutes } from '@/domain/bakes/bakeTimes';
 import type { BakeLog } from '@/domain/journal/bakeLog';
+import { createBakeLogFromBake } from '@/domain/journal/bakeLogForm';
 import type { Appearance } from '@/domain/recipes/recipe';
 import { FIELD_LABEL_KEYS, formatCondition } from '@/features/journal/journalText';
 import type { Localization } from '@/i18n/localization';
@@ -20,21 +20,11 @@ export interface PrintedPhoto {
 /** A journal entry can lack a bake, and a bake can lack an entry. */
 export type BakeSubject = { bakeLog: BakeLog; bake: Bake | null } | { bakeLog: null; bake: Bake };
 
-type Summary = Omit<BakeLog, 'id' | 'bakeId' | 'photos'>;
-
-function createSummary({ bakeLog, bake }: BakeSubject): Summary {
+/** A bake without an entry prints as the entry that it would get. */
+function createSummary({ bakeLog, bake }: BakeSubject): BakeLog {
   if (bakeLog) return bakeLog;
-  return {
-    title: bake.recipe.title,
-    appearance: bake.recipe.appearance,
-    bakedAt: bake.startAt,
-    hydrationPct: bake.recipe.hydrationPct,
-    roomTempC: bake.roomTempC,
-    bulkMinutes: calculateRealBulkMinutes(bake),
-    crumbRating: null,
-    crustRating: null,
-    notes: '',
-  };
+  const summary = createBakeLogFromBake(bake.id, bake);
+  return bake.status === 'cancelled' ? { ...summary, bakedAt: bake.startAt } : summary;
 }
 
 function renderCover(appearance: Appearance, photo: PrintedPhoto | undefined): Html {
@@ -43,7 +33,7 @@ function renderCover(appearance: Appearance, photo: PrintedPhoto | undefined): H
   return html`<div class="cover" style="background: ${background}">${drawBread(appearance)}</div>`;
 }
 
-function renderRatings({ t }: Localization, summary: Summary): HtmlValue {
+function renderRatings({ t }: Localization, summary: BakeLog): HtmlValue {
   const ratings = (['crumbRating', 'crustRating'] as const).flatMap((field) => {
     const rating = summary[field];
     if (rating === null) return [];
@@ -55,7 +45,7 @@ function renderRatings({ t }: Localization, summary: Summary): HtmlValue {
   return ratings.length > 0 && html`<div class="ratings row">${ratings}</div>`;
 }
 
-function listTiles(localization: Localization, summary: Summary, bake: Bake | null): Tile[] {
+function listTiles(localization: Localization, summary: BakeLog, bake: Bake | null): Tile[] {
   const { t, formatQuantity } = localization;
   const tiles = (['hydrationPct', 'roomTempC', 'bulkMinutes'] as const).flatMap((field) => {
     const value = summary[field];

@@ -43,6 +43,10 @@ describe('the PDF of a bake', () => {
     );
   });
 
+  it('dates a bake without an entry by its finish', () => {
+    expect(renderBake({ bakeLog: null }).text).toContain('Sunday · Jan 10, 2027');
+  });
+
   it('uses the baker’s units', () => {
     const { text } = renderBake({}, { units: 'imperial', tempScale: 'fahrenheit' });
 
