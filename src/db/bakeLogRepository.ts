@@ -38,12 +38,6 @@ export function findPreviousBakeLog(
   return findLatestWhere(database, and(eq(bakeLogs.title, title), lt(bakeLogs.bakedAt, bakedAt)));
 }
 
-/** Every entry, oldest first. */
-export function listBakeLogs(database: Database): BakeLog[] {
-  const rows = database.orm.select().from(bakeLogs).orderBy(asc(bakeLogs.bakedAt)).all();
-  return rows.map((row) => bakeLogSchema.parse(row));
-}
-
 /** Newest first. */
 export function listRecentBakeLogs(database: Database, limit: number): BakeLog[] {
   return database.orm

@@ -22,7 +22,7 @@ export const FRAMING_GUIDE_DIAMETER_RATIO = 0.8;
 export const PROGRESS_RATIO_RANGE = { min: 0, max: 10 } as const;
 export const RISE_PCT_RANGE = { min: 0, max: 300 } as const;
 
-export const doughStageSchema = z.enum(['bulk', 'proof']);
+const doughStageSchema = z.enum(['bulk', 'proof']);
 
 /** How a fingertip's dent recovers: at once, slowly and partly, or not at all. */
 export const pokeResponseSchema = z.enum(['fast', 'slow', 'none']);
@@ -60,30 +60,27 @@ export const doughCheckResponseSchema = z.object({
 /** The reasons for status 422: the request is valid, and a better photo would be analysed. */
 export const retakeReasonSchema = z.enum(['tooDark', 'tooBlurred', 'notDough']);
 
-export const errorReasonSchema = z.enum([
-  ...retakeReasonSchema.options,
-  'invalidRequest',
-  'invalidField',
-  'invalidImage',
-  'invalidDimensions',
-  'photoTooLarge',
-  'uploadTimeout',
-  'rateLimited',
-  'notFound',
-  'internalError',
-]);
-
-/** The body of every non-2xx response. `message` is technical English, not text for the baker. */
-export const doughCheckErrorSchema = z.object({
-  reason: errorReasonSchema,
-  message: z.string(),
-});
-
 export type DoughStage = z.infer<typeof doughStageSchema>;
 export type PokeResponse = z.infer<typeof pokeResponseSchema>;
 export type DoughCheckFields = z.infer<typeof doughCheckFieldsSchema>;
 export type Verdict = z.infer<typeof verdictSchema>;
 export type DoughCheckResponse = z.infer<typeof doughCheckResponseSchema>;
 export type RetakeReason = z.infer<typeof retakeReasonSchema>;
-export type ErrorReason = z.infer<typeof errorReasonSchema>;
-export type DoughCheckError = z.infer<typeof doughCheckErrorSchema>;
+
+export type ErrorReason =
+  | RetakeReason
+  | 'invalidRequest'
+  | 'invalidField'
+  | 'invalidImage'
+  | 'invalidDimensions'
+  | 'photoTooLarge'
+  | 'uploadTimeout'
+  | 'rateLimited'
+  | 'notFound'
+  | 'internalError';
+
+/** The body of every non-2xx response. `message` is technical English, not text for the baker. */
+export interface DoughCheckError {
+  reason: ErrorReason;
+  message: string;
+}

@@ -1,7 +1,7 @@
 import { roundTo } from '../math';
 import type { BakeLog } from './bakeLog';
 
-export const CONDITION_FIELDS = ['roomTempC', 'hydrationPct', 'bulkMinutes'] as const;
+const CONDITION_FIELDS = ['roomTempC', 'hydrationPct', 'bulkMinutes'] as const;
 export const RATING_FIELDS = ['crumbRating', 'crustRating'] as const;
 
 export type ConditionField = (typeof CONDITION_FIELDS)[number];

@@ -1,5 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 
 import type { Bake, Step } from '@/domain/bakes/bake';
@@ -20,7 +19,6 @@ export function CaptureButtons({ flow }: { flow: DoughCheckFlow }): ReactNode {
     <>
       <Button
         fills
-        icon={Images}
         label={t('journal.photos.choose')}
         onPress={() => flow.submitPhoto('library')}
       />

@@ -30,27 +30,28 @@ const FINDING_NAMES = ['shape', 'surface', 'aeration'] as const;
 interface DoughCheckResultProps {
   doughCheck: DoughCheck;
   result: DoughCheckResponse;
+  now: number;
 }
 
-export function DoughCheckResult({ doughCheck, result }: DoughCheckResultProps): ReactNode {
+export function DoughCheckResult({ doughCheck, result, now }: DoughCheckResultProps): ReactNode {
   const localization = useLocalization();
-  const { t, formatWeekdayTime } = localization;
+  const { t, formatDayTime } = localization;
   const [isViewingPhoto, setIsViewingPhoto] = useState(false);
   return (
     <>
       <Card tone={VERDICT_TONES[result.verdict]} aria-live="polite">
-        <Row gap="lg" wraps>
-          <Touchable label={t('doughCheck.photo')} onPress={() => setIsViewingPhoto(true)}>
-            <StoredPhoto fileName={doughCheck.photoFileName} isCompact style={styles.photo} />
-          </Touchable>
-          <Column gap="xs" style={styles.verdict}>
-            <Text variant="label">{formatWeekdayTime(doughCheck.createdAt)}</Text>
+        <Touchable label={t('doughCheck.photo')} onPress={() => setIsViewingPhoto(true)}>
+          <StoredPhoto fileName={doughCheck.photoFileName} variant="full" style={styles.photo} />
+        </Touchable>
+        <Column gap="none">
+          <Text variant="label">{formatDayTime(doughCheck.createdAt, now)}</Text>
+          <Row justify="space-between" align="baseline" wraps style={styles.verdict}>
             <Text role="heading" variant="title">
               {t(`doughCheck.verdict.${result.verdict}`)}
             </Text>
             <Text isBold>{formatConfidence(localization, result.confidence)}</Text>
-          </Column>
-        </Row>
+          </Row>
+        </Column>
         {isUnderAsExpected(doughCheck) && <Text>{t('doughCheck.asExpected')}</Text>}
       </Card>
       <Section title={t('doughCheck.nextSteps')}>
@@ -86,7 +87,7 @@ export function DoughCheckResult({ doughCheck, result }: DoughCheckResultProps):
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 92, height: 92 },
-  verdict: { flexGrow: 1, flexShrink: 1 },
+  photo: { width: '100%', aspectRatio: 2.2 },
+  verdict: { rowGap: 0 },
   finding: { paddingVertical: spacing.md },
 });

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DoughCheck } from '@/domain/doughCheck/doughCheck';
 import { findDoughCheckFields } from '@/domain/doughCheck/doughCheckRules';
@@ -38,7 +38,9 @@ function FramingAdvice(): ReactNode {
   return (
     <Card tone="highlight">
       <Row gap="lg">
-        <FramingIllustration size={96} />
+        <View style={styles.framing}>
+          <FramingIllustration size={104} />
+        </View>
         <Column gap="xs" fills>
           <Text role="heading" variant="heading">
             {t('doughCheck.framingAdvice.title')}
@@ -67,8 +69,9 @@ function FailureBanner({ failure }: { failure: AnalysisFailure | null }): ReactN
   const { t } = useLocalization();
   const keptMessage = t('doughCheck.unsentHint');
   if (failure === null) return <Banner title={t('doughCheck.unsent')} message={keptMessage} />;
-  if (failure === 'offline')
+  if (failure === 'offline') {
     return <Banner icon={WifiOff} title={t('doughCheck.offline')} message={keptMessage} />;
+  }
   const message =
     failure === 'requestFailed' ? keptMessage : t(`doughCheck.retakeAdvice.${failure}`);
   return (
@@ -129,7 +132,7 @@ export function DoughCheckScreen(parameters: DoughCheckParameters): ReactNode {
   if (bake && doughCheck?.result) {
     return renderSheet(
       <>
-        <DoughCheckResult doughCheck={doughCheck} result={doughCheck.result} />
+        <DoughCheckResult doughCheck={doughCheck} result={doughCheck.result} now={now} />
         <DeleteButton doughCheck={doughCheck} />
       </>,
       <ResultButtons doughCheck={doughCheck} bake={bake} now={now} />,
@@ -169,6 +172,8 @@ export function DoughCheckScreen(parameters: DoughCheckParameters): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The drawing is narrower than its square canvas.
+  framing: { marginHorizontal: -spacing.lg },
   photoCard: { padding: spacing.sm },
   photo: { width: '100%', aspectRatio: 1 },
 });

@@ -7,7 +7,7 @@ export const pdf = {
     label: 'What to export',
     emptyTitle: 'Nothing to print yet',
     empty: {
-      bakes: 'Finish a bake, or log a loaf in your Journal.',
+      bakes: 'Finish a bake, or log a loaf in your journal.',
       starters: 'Add your starter in Starters and log a few feedings.',
     },
   },

@@ -5,8 +5,8 @@ export const doughCheck: Translation<'doughCheck'> = {
   open: '检测面团',
   history: '面团检测记录',
   framingAdvice: {
-    title: '对准正中，靠近拍',
-    message: '从正上方拍一个面团，让它几乎占满画面的宽度。光线要充足，别让手和工具入镜。',
+    title: '靠近一点拍',
+    message: '从正上方拍一个面团，居中并几乎占满画面。光线要充足，别让手和工具入镜。',
   },
   riseQuestion: '面团涨了多少？',
   questionHint: '选填，填了判断会准得多。',

@@ -5,8 +5,8 @@ export const doughCheck: Translation<'doughCheck'> = {
   open: '檢測麵團',
   history: '麵團檢測紀錄',
   framingAdvice: {
-    title: '對準正中間，靠近拍',
-    message: '從正上方拍一個麵團，讓它幾乎佔滿畫面的寬度。光線要充足，別讓手和工具入鏡。',
+    title: '靠近一點拍',
+    message: '從正上方拍一個麵團，置中並幾乎佔滿畫面。光線要充足，別讓手和工具入鏡。',
   },
   riseQuestion: '麵團長高了多少？',
   questionHint: '選填，填了判斷會準很多。',
