@@ -86,3 +86,19 @@ describe('startStepNow', () => {
     expect(startKindNow(bake, 'fold', getSaturdayAt('13:30'))).toBe(bake);
   });
 });
+
+it.each([
+  ['drops a feeding that has yet to come', false, null],
+  ['keeps a feeding that is done', true, expect.objectContaining({ isDone: true })],
+])('%s when a planned bake starts early', (_title, isDone, expectedFeeding) => {
+  const now = getSaturdayAt('07:00');
+  const starterFeeding = {
+    feedAt: getSaturdayAt('08:10'),
+    seedG: 40,
+    flourG: 40,
+    waterG: 40,
+    isDone,
+  };
+  const bake = buildBake({ starterFeeding }, now);
+  expect(startStepNow(bake, getStep(bake, 'mix').id, now).starterFeeding).toEqual(expectedFeeding);
+});

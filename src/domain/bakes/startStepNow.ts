@@ -74,7 +74,10 @@ export function startStepNow(storedBake: Bake, stepId: string, now: number): Bak
   const steps = isPhase(step)
     ? startPhaseNow(bake, step, now)
     : startFoldNow(bake, bake.steps.indexOf(step), now);
-  const targetFinishAt =
-    bake.status === 'planned' ? getFinishAt({ ...bake, steps }) : bake.targetFinishAt;
-  return advanceBake({ ...bake, status: 'active', steps, targetFinishAt }, now);
+  if (bake.status === 'active') return advanceBake({ ...bake, steps }, now);
+  const targetFinishAt = getFinishAt({ ...bake, steps });
+  // A feeding that has yet to come can no longer peak in time for this dough.
+  const { starterFeeding: feeding } = bake;
+  const starterFeeding = feeding && (feeding.isDone || feeding.feedAt <= now) ? feeding : null;
+  return advanceBake({ ...bake, status: 'active', steps, targetFinishAt, starterFeeding }, now);
 }
