@@ -7,7 +7,7 @@ export const ROOM_TEMP_RANGE_C = { min: 10, max: 35 } as const;
 
 export const strengthSchema = z.enum(['weak', 'normal', 'strong']);
 
-export const stepKindSchema = z.enum([
+const stepKindSchema = z.enum([
   'mix',
   'autolyse',
   'bulk',
@@ -19,7 +19,7 @@ export const stepKindSchema = z.enum([
   'bake',
 ]);
 
-export const stepSchema = z.object({
+const stepSchema = z.object({
   id: idSchema,
   kind: stepKindSchema,
   startAt: timestampSchema,
@@ -32,7 +32,7 @@ export const stepSchema = z.object({
 });
 
 /** The feeding that brings the starter to its peak when bulk starts. */
-export const starterFeedingSchema = z.object({
+const starterFeedingSchema = z.object({
   feedAt: timestampSchema,
   seedG: z.number().positive(),
   flourG: z.number().positive(),

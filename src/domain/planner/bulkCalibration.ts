@@ -1,6 +1,6 @@
 import { calculateMean, clamp, roundTo } from '../math';
 
-export const MIN_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_COUNT = 3;
 export const MIN_SAMPLE_CRUMB_RATING = 4;
 export const CALIBRATION_FACTOR_RANGE = { min: 0.7, max: 1.8 } as const;
 

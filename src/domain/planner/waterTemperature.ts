@@ -1,6 +1,6 @@
 import { clamp, isInRange } from '../math';
 
-export const WATER_TEMP_RANGE_C = { min: 4, max: 40 } as const;
+const WATER_TEMP_RANGE_C = { min: 4, max: 40 } as const;
 export const DOUGH_TEMP_RANGE_C = { min: 10, max: 35 } as const;
 
 export interface WaterTemperature {

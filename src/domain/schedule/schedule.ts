@@ -4,8 +4,8 @@ import type { RecipeContent } from '../recipes/recipe';
 import { MINUTE_MS } from '../time';
 import { calculateBulkMinutes, type BulkConditions } from './bulkDuration';
 
-export const MIX_MINUTES = 15;
-export const SHAPE_MINUTES = 20;
+const MIX_MINUTES = 15;
+const SHAPE_MINUTES = 20;
 export const PREHEAT_MINUTES = 45;
 export const FOLD_INTERVAL_MINUTES = 30;
 
