@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { canCheckDough, type BakeFocus } from '@/domain/bakes/bakeFocus';
 import { CheckDoughButton } from '@/features/dough-check/CheckDoughButton';
@@ -40,14 +41,23 @@ export function BakeStatusCard({ focus }: { focus: BakeFocus }): ReactNode {
   const localization = useLocalization();
   return (
     <Card tone={getFocusTone(focus)}>
-      <Row justify="space-between" wraps>
-        <Column gap="none" style={{ flexShrink: 1 }}>
+      <Row wraps>
+        <Column gap="none" style={styles.timer}>
           <Text variant="label">{getFocusTitle(localization, focus)}</Text>
           <FocusTimer focus={focus} size="medium" />
         </Column>
-        <StatusAccessory focus={focus} />
+        <Column style={styles.accessory}>
+          <StatusAccessory focus={focus} />
+        </Column>
       </Row>
       <PhaseProgress focus={focus} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as a four-digit countdown, so that the row does not wrap and unwrap as the digits change.
+  timer: { minWidth: 150, flexGrow: 100, flexShrink: 1 },
+  // The timer takes the free width of a shared line. On its own line, the accessory takes it.
+  accessory: { flexGrow: 1 },
+});

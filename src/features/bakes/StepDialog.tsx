@@ -9,6 +9,7 @@ import { canStartStepNow } from '@/domain/bakes/startStepNow';
 import { getEffectiveMinutes, getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
+import { spacing } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
 import { IllustrationTile } from '@/ui/illustrations/Illustration';
 import { JarIllustration } from '@/ui/illustrations/JarIllustration';
@@ -21,35 +22,41 @@ import { StepIllustration } from './StepIllustration';
 import { getFeedingInstruction, getStepInstruction } from './stepInstructions';
 import { getStepTitle } from './stepTitles';
 
-const ILLUSTRATION_SIZE = 76;
+const ILLUSTRATION_SIZE = 60;
 
 interface StepSummaryProps {
   illustration: ReactNode;
-  timing: string;
+  time: string;
+  duration?: string;
   instruction: string;
 }
 
-function StepSummary({ illustration, timing, instruction }: StepSummaryProps): ReactNode {
+function StepSummary({ illustration, time, duration, instruction }: StepSummaryProps): ReactNode {
   return (
-    <Row gap="lg" align="flex-start">
-      <IllustrationTile color="greenTile" style={{ padding: 8 }}>
-        {illustration}
-      </IllustrationTile>
-      <Column gap="xs" fills>
-        <Text isBold color="secondaryText">
-          {timing}
-        </Text>
-        <Text variant="bodyLarge">{instruction}</Text>
-      </Column>
-    </Row>
+    <>
+      <Row gap="lg">
+        <IllustrationTile color="greenTile" style={{ padding: spacing.sm }}>
+          {illustration}
+        </IllustrationTile>
+        <Column gap="none" fills>
+          <Text variant="heading">{time}</Text>
+          {duration !== undefined && (
+            <Text isBold color="secondaryText">
+              {duration}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <Text variant="bodyLarge">{instruction}</Text>
+    </>
   );
 }
 
-function formatStepTiming(step: Step): string {
+function formatStepTiming(step: Step): Pick<StepSummaryProps, 'time' | 'duration'> {
   const { t, formatDuration, formatWeekdayTime } = getLocalization();
-  if (step.state === 'skipped') return t('bakes.timeline.skipped');
+  if (step.state === 'skipped') return { time: t('bakes.timeline.skipped') };
   const time = formatWeekdayTime(getEffectiveStartAt(step));
-  return isPhase(step) ? `${time} · ${formatDuration(getEffectiveMinutes(step))}` : time;
+  return isPhase(step) ? { time, duration: formatDuration(getEffectiveMinutes(step)) } : { time };
 }
 
 /** Shows how the step is done, and offers Start now and Skip step. `bake` must be advanced. */
@@ -62,7 +69,7 @@ export async function showStepDialog(services: Services, bake: Bake, step: Step)
       <>
         <StepSummary
           illustration={<StepIllustration kind={step.kind} size={ILLUSTRATION_SIZE} />}
-          timing={formatStepTiming(step)}
+          {...formatStepTiming(step)}
           instruction={getStepInstruction(localization, bake, step)}
         />
         <Row gap="md">
@@ -101,7 +108,7 @@ export async function showFeedingDialog(
     <>
       <StepSummary
         illustration={<JarIllustration phase="rising" size={ILLUSTRATION_SIZE} />}
-        timing={formatWeekdayTime(feeding.feedAt)}
+        time={formatWeekdayTime(feeding.feedAt)}
         instruction={getFeedingInstruction(localization, feeding)}
       />
       {isBakeRunning(bake) && !feeding.isDone && (

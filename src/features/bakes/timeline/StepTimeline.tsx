@@ -21,6 +21,7 @@ import { Text } from '@/ui/Text';
 import { getFeedingInstruction, getRemainingInstruction } from '../stepInstructions';
 import { getEventTitle, getStepTitle } from '../stepTitles';
 import { FoldTiles } from './FoldTiles';
+import { TimeColumnSizer } from './TimeColumnSizer';
 import type { MarkerState } from './TimelineMarker';
 import { TimelineRow, type TimelineRowProps } from './TimelineRow';
 
@@ -144,12 +145,15 @@ function countCollapsibleEntries(bake: Bake, entries: TimelineEntry[]): number {
 export function StepTimeline(props: StepTimelineProps): ReactNode {
   const localization = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
+  // An estimate serves until the first layout.
+  const [timeWidth, setTimeWidth] = useState(localization.uses24HourClock ? 46 : 72);
   const allEntries = listEntries(localization, props);
   const hiddenCount = isExpanded ? 0 : countCollapsibleEntries(props.bake, allEntries);
   const entries = allEntries.slice(hiddenCount);
   const dayHeadings = listDayHeadings(localization, entries, props.now);
   return (
     <Card style={styles.card}>
+      <TimeColumnSizer onWidth={setTimeWidth} />
       {hiddenCount > 0 && (
         <Button
           isCompact
@@ -166,7 +170,12 @@ export function StepTimeline(props: StepTimelineProps): ReactNode {
               {dayHeadings[index]}
             </Text>
           ) : null}
-          <TimelineRow {...row} isFirst={index === 0} isLast={index === entries.length - 1} />
+          <TimelineRow
+            {...row}
+            timeWidth={timeWidth}
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+          />
         </Fragment>
       ))}
     </Card>

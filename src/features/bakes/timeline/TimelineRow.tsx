@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocalization, type Localization } from '@/i18n/localization';
 import { createThemedStyles } from '@/theme/theme';
@@ -9,9 +9,8 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
+import { TIME_TEXT_PROPS } from './TimeColumnSizer';
 import { MARKER_SIZE, TimelineMarker, type MarkerState } from './TimelineMarker';
-
-const MAX_FONT_SCALE = 1.3;
 
 export interface TimelineRowProps {
   at: number;
@@ -22,8 +21,12 @@ export interface TimelineRowProps {
   onPress?: () => void;
   /** Shown below the title. */
   details?: ReactNode;
-  isFirst?: boolean;
-  isLast?: boolean;
+}
+
+interface TimelineRowLayout {
+  timeWidth: number;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 function describeState({ t }: Localization, state: MarkerState): string | null {
@@ -40,13 +43,12 @@ export const TimelineRow = memo(function TimelineRow({
   warning,
   onPress,
   details,
+  timeWidth,
   isFirst,
   isLast,
-}: TimelineRowProps): ReactNode {
+}: TimelineRowProps & TimelineRowLayout): ReactNode {
   const localization = useLocalization();
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const timeWidth = (localization.uses24HourClock ? 46 : 72) * fontScale;
   const markerLeft = spacing.sm + timeWidth + spacing.sm;
   const isPast = state === 'done' || state === 'skipped';
   const color = isPast ? 'textMuted' : 'text';
@@ -59,11 +61,9 @@ export const TimelineRow = memo(function TimelineRow({
   const summary = (
     <>
       <Text
-        variant="numberSmall"
+        {...TIME_TEXT_PROPS}
         color={color}
         align="right"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.fixed, { width: timeWidth }]}
       >
         {time}
