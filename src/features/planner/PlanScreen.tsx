@@ -1,6 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 
-import { resolvePlan, type Plan } from '@/domain/planner/resolvePlan';
+import type { PlanValues } from '@/domain/planner/planValues';
+import { resolvePlan, type Plan, type StarterOption } from '@/domain/planner/resolvePlan';
 import { calculateBulkMinutes } from '@/domain/schedule/bulkDuration';
 import { replaceWithBake } from '@/features/bakes/bakeNavigation';
 import { StepTimeline } from '@/features/bakes/timeline/StepTimeline';
@@ -22,9 +24,10 @@ import { IngredientSection } from './IngredientSection';
 import { OptionsSection } from './OptionsSection';
 import { OverviewCard } from './OverviewCard';
 import { PlanAlternatives } from './PlanAlternatives';
-import { loadPlanDefaults } from './planDefaults';
+import { loadPlanDefaults, type PlanDefaults } from './planDefaults';
 import { DoughNotes, TimingNotes } from './PlanNotes';
 import type { PlanParams } from './planParams';
+import type { PlanSectionProps } from './planSection';
 import { PreviousBakeCard } from './PreviousBakeCard';
 import { RecipeCard } from './RecipeCard';
 import { startBake } from './startBake';
@@ -66,6 +69,53 @@ function PlanFooter({ plan, onStart }: { plan: Plan; onStart: () => void }): Rea
   );
 }
 
+interface PlanBodyProps extends PlanSectionProps {
+  defaults: PlanDefaults;
+  control: Control<PlanValues>;
+  starterOptions: readonly StarterOption[];
+  getValues: () => PlanValues;
+}
+
+// A change of form state, such as the first edit making it dirty, renders the screen but not this.
+const PlanBody = memo(function PlanBody({
+  defaults,
+  control,
+  starterOptions,
+  getValues,
+  ...sectionProps
+}: PlanBodyProps): ReactNode {
+  const { t } = useLocalization();
+  const { plan, values, updateValues } = sectionProps;
+  const isProofMain = isProofMainField(values);
+  return (
+    <ScrollBody>
+      {defaults.isRecipeMissing && values.recipeId === null && (
+        <Banner message={t('planner.recipe.missing')} />
+      )}
+      <RecipeCard recipe={plan.bakePlan.recipe} updateValues={updateValues} />
+      {defaults.bakeLog && values.recipeId === defaults.values.recipeId && (
+        <PreviousBakeCard bakeLog={defaults.bakeLog} />
+      )}
+      <TimeSection {...sectionProps} />
+      <OverviewCard plan={plan} />
+      <PlanAlternatives {...sectionProps} />
+      <MainFields control={control} isProofMain={isProofMain} />
+      <DoughNotes plan={plan} values={values} />
+      <TimingNotes plan={plan} />
+      <OptionsSection
+        control={control}
+        isProofMain={isProofMain}
+        getValues={getValues}
+        updateValues={updateValues}
+      />
+      <StarterSection {...sectionProps} starterOptions={starterOptions} />
+      <BulkCalibrationCard />
+      <StepPreview plan={plan} />
+      <IngredientSection control={control} plan={plan} values={values} />
+    </ScrollBody>
+  );
+});
+
 export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
   const { t } = useLocalization();
   const services = useServices();
@@ -82,35 +132,17 @@ export function PlanScreen({ params }: { params: PlanParams }): ReactNode {
     },
   );
 
-  const isProofMain = isProofMainField(values);
-  const sectionProps = { plan, values, updateValues };
   return (
     <SheetScreen title={t('planner.title')} footer={<PlanFooter plan={plan} onStart={submit} />}>
-      <ScrollBody>
-        {defaults.isRecipeMissing && values.recipeId === null && (
-          <Banner message={t('planner.recipe.missing')} />
-        )}
-        <RecipeCard recipe={plan.bakePlan.recipe} updateValues={updateValues} />
-        {defaults.bakeLog && values.recipeId === defaults.values.recipeId && (
-          <PreviousBakeCard bakeLog={defaults.bakeLog} />
-        )}
-        <TimeSection {...sectionProps} />
-        <OverviewCard plan={plan} />
-        <PlanAlternatives {...sectionProps} />
-        <MainFields control={form.control} isProofMain={isProofMain} />
-        <DoughNotes plan={plan} values={values} />
-        <TimingNotes plan={plan} />
-        <OptionsSection
-          control={form.control}
-          isProofMain={isProofMain}
-          getValues={getValues}
-          updateValues={updateValues}
-        />
-        <StarterSection {...sectionProps} starterOptions={context.starterOptions} />
-        <BulkCalibrationCard />
-        <StepPreview plan={plan} />
-        <IngredientSection control={form.control} plan={plan} values={values} />
-      </ScrollBody>
+      <PlanBody
+        defaults={defaults}
+        control={form.control}
+        plan={plan}
+        values={values}
+        starterOptions={context.starterOptions}
+        getValues={getValues}
+        updateValues={updateValues}
+      />
     </SheetScreen>
   );
 }
