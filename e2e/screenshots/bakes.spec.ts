@@ -8,8 +8,6 @@ defineScreenshot('today-empty', { now });
 defineScreenshot('today-running', { now, scenario: 'sample' });
 defineScreenshot('today-planned', { now, scenario: 'bake-planned' });
 defineScreenshot('today-mixing', { now, scenario: 'bake-mixing' });
-defineScreenshot('today-autolyse', { now, scenario: 'bake-autolyse' });
-defineScreenshot('today-proof', { now, scenario: 'bake-proof' });
 defineScreenshot('today-retard', { now: '2027-01-09T23:10', scenario: 'bake-retard' });
 defineScreenshot('today-fold-due', { now, scenario: 'bake-fold-due' });
 defineScreenshot('today-overdue', { now: '2027-01-10T09:30', scenario: 'bake-overdue' });
@@ -67,3 +65,9 @@ defineScreenshot('bake-end-early', {
 
 defineScreenshot('kitchen-waiting', { now, path: '/kitchen/sample-bake', scenario: 'bake-bulk' });
 defineScreenshot('kitchen-due', { now, path: '/kitchen/sample-bake', scenario: 'bake-mixing' });
+defineScreenshot('kitchen-method', {
+  now,
+  path: '/kitchen/sample-bake',
+  scenario: 'bake-bulk',
+  arrange: (page, t) => press(page, t('bakes.section.method')),
+});

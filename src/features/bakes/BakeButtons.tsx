@@ -63,6 +63,8 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
   const runOnce = useSingleTapAction();
   const { t } = localization;
   const { bake, status, step, event, completableStep } = focus;
+  // Today has these buttons once for each bake.
+  const sharedProps = { ...size, accessibilityHint: bake.recipe.title };
   const isStartOverdue = status === 'overdue' && event.type === 'stepStart';
 
   const startNow = {
@@ -84,16 +86,16 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
 
   return (
     <Column gap="sm">
-      {isStartOverdue && <Button {...size} {...startNow} variant={mainVariant} />}
+      {isStartOverdue && <Button {...sharedProps} {...startNow} variant={mainVariant} />}
       <Row gap="md">
         <Button
-          {...size}
+          {...sharedProps}
           fills
           label={t('bakes.action.delay')}
           onPress={() => runAction(() => runDelay(services, bake))}
         />
         <Button
-          {...size}
+          {...sharedProps}
           {...nextAction}
           icon={isNarrow ? undefined : nextAction.icon}
           fills

@@ -109,6 +109,16 @@ describe('Mark done', () => {
     expect(screen).toHavePathnameWithParams('/log-bake?bakeId=bake-1');
   });
 
+  it.each([BAKE_URL, '/'])('on the last step at %s closes Log bake when undone', async (url) => {
+    const now = getSundayAt('08:55');
+    await renderWithBakes([buildBake({}, now)], now, url);
+    await press('Mark done');
+
+    await press('Undo');
+
+    expect(screen).toHavePathname(BAKE_URL);
+  });
+
   it('and Save log the bake, two taps from its last step', async () => {
     const { services } = await openBakeAt(getSundayAt('08:55'));
 
@@ -230,6 +240,15 @@ describe('Kitchen mode', () => {
     expect(services.system.isScreenKeptOn).toBe(false);
   });
 
+  it('opens the method', async () => {
+    const bake = buildBake({ recipe: { method: 'Bake dark.' } });
+    await renderWithBakes([bake], getSaturdayAt('13:20'), '/kitchen/bake-1');
+
+    await press('Method');
+
+    expect(screen.getByText('Bake dark.')).toBeOnTheScreen();
+  });
+
   it('shows the next step after Mark done', async () => {
     await renderWithBakes([buildBake()], getSaturdayAt('13:20'), '/kitchen/bake-1');
 
@@ -237,6 +256,21 @@ describe('Kitchen mode', () => {
 
     expect(screen.getByRole('heading', { name: 'Autolyse' })).toBeOnTheScreen();
   });
+});
+
+it('promises no finish time while a step is overdue', async () => {
+  await renderWithBakes([buildBake()], getSaturdayAt('21:00'), BAKE_URL);
+
+  expect(screen.getByText('Running late')).toBeOnTheScreen();
+});
+
+it('plans the recipe of a cancelled bake again', async () => {
+  const bake = { ...buildBake({ recipeId: 'country-loaf' }), status: 'cancelled' };
+  await renderWithBakes([bake], getSaturdayAt('15:00'), BAKE_URL);
+
+  await press('Plan another bake');
+
+  expect(screen).toHavePathnameWithParams('/plan?recipeId=country-loaf');
 });
 
 it('offers to log a finished bake', async () => {

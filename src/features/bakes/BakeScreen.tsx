@@ -1,16 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { findBakeLogByBakeId } from '@/db/bakeLogRepository';
 import { bakeLogs } from '@/db/tables/bakeLogs';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { Bake } from '@/domain/bakes/bake';
-import { getBakeFocus } from '@/domain/bakes/bakeFocus';
+import { getBakeFocus, type BakeFocus } from '@/domain/bakes/bakeFocus';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
 import { openBakeLog, openLogBake } from '@/features/journal/journalNavigation';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import { ReminderBanner } from '@/features/reminders/ReminderBanner';
-import { useLocalization } from '@/i18n/localization';
+import { useLocalization, type Localization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -45,27 +45,33 @@ function OutcomeButton({ bake }: { bake: Bake }): ReactNode {
     <Button
       variant="primary"
       label={t('bakes.action.plan')}
-      onPress={() => router.navigate('/plan')}
+      onPress={() => openPlan({ recipeId: bake.recipeId ?? undefined })}
     />
   );
+}
+
+function describeStatus(
+  { t, formatWeekdayTime }: Localization,
+  bake: Bake,
+  focus: BakeFocus | null,
+): string {
+  if (!focus) return t(bake.status === 'done' ? 'bakes.status.finished' : 'bakes.status.cancelled');
+  // The planned finish time no longer holds, and the next one depends on the baker.
+  if (focus.status === 'overdue' && focus.event.type === 'stepStart')
+    return t('bakes.status.behindSchedule');
+  return t('bakes.status.ready', { time: formatWeekdayTime(getFinishAt(bake)) });
 }
 
 function BakeDetail({ storedBake }: { storedBake: Bake }): ReactNode {
   const localization = useLocalization();
   const services = useServices();
   const now = useNowForBakes([storedBake]);
-  const { t, formatWeekdayTime } = localization;
   const focus = getBakeFocus(storedBake, now);
   const bake = focus?.bake ?? storedBake;
-  const outcome = t(
-    bake.status === 'cancelled' ? 'bakes.status.cancelled' : 'bakes.status.finished',
-  );
   return (
     <StackScreen
       title={bake.recipe.title}
-      overline={
-        focus ? t('bakes.status.ready', { time: formatWeekdayTime(getFinishAt(bake)) }) : outcome
-      }
+      overline={describeStatus(localization, bake, focus)}
       menuItems={
         focus
           ? listBakeMenuItems(services, localization, focus)

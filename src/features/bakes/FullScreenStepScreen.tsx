@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -7,7 +8,10 @@ import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { spacing } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
 import { Column } from '@/ui/layout';
+import { MethodList } from '@/ui/MethodList';
+import { showDialog } from '@/ui/overlay/dialog';
 import { useBodyPadding } from '@/ui/screen/ScrollBody';
 import { StackScreen } from '@/ui/screen/StackScreen';
 import { Text } from '@/ui/Text';
@@ -28,6 +32,18 @@ import { useIsNarrow } from './useIsNarrow';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.14;
 
+function MethodButton({ method }: { method: string }): ReactNode {
+  const title = useLocalization().t('bakes.section.method');
+  if (method === '') return null;
+  return (
+    <IconButton
+      icon={BookOpen}
+      label={title}
+      onPress={() => void showDialog(title, () => <MethodList method={method} />)}
+    />
+  );
+}
+
 function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): ReactNode {
   const localization = useLocalization();
   const { system } = useServices();
@@ -40,6 +56,7 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
     <StackScreen
       title={focus.bake.recipe.title}
       overline={t('bakes.action.kitchenMode')}
+      actions={<MethodButton method={focus.bake.recipe.method} />}
       footer={
         <Column fills>
           <BakeButtons focus={focus} mainVariant="primary" isLarge />

@@ -22,11 +22,22 @@ import { askQuestion, confirmAction } from '@/ui/overlay/prompts';
 import { showToast } from '@/ui/overlay/toast';
 
 import { changeBake, delayBake, undoBakeChange, type BakeChange } from './bakeActions';
+import { dismissToBake } from './bakeNavigation';
 import { askRoomTemperature } from './RoomTemperatureDialog';
 import { getEventTitle, getStepTitle } from './stepTitles';
 
-// A command is an action as the baker meets it: its question, then its toast with Undo. Screens
+// A command wraps an action in its confirmation dialog and its toast with Undo. Screens
 // call commands through `runAction`, which reports a failure.
+
+function runUndo(services: Services, change: BakeChange): void {
+  const { t } = getLocalization();
+  if (!undoBakeChange(services, change)) {
+    showToast({ tone: 'error', message: t('bakes.toast.undoFailed') });
+    return;
+  }
+  showToast({ message: t('bakes.toast.undone') });
+  if (change.after.status === 'done') dismissToBake(change.after.id);
+}
 
 /** `getMessage` receives the formatted finish time after the change. */
 function reportChange(
@@ -35,15 +46,10 @@ function reportChange(
   getMessage: (time: string) => string,
 ): void {
   if (!change) return;
-  const { t, formatWeekdayTime } = getLocalization();
+  const { formatWeekdayTime } = getLocalization();
   showToast({
     message: getMessage(formatWeekdayTime(getFinishAt(change.after))),
-    onUndo: () =>
-      showToast(
-        undoBakeChange(services, change)
-          ? { message: t('bakes.toast.undone') }
-          : { message: t('bakes.toast.undoFailed'), tone: 'error' },
-      ),
+    onUndo: () => runUndo(services, change),
   });
 }
 

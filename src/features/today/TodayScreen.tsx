@@ -6,6 +6,7 @@ import { bakes } from '@/db/tables/bakes';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
 import { useNowForBakes } from '@/features/bakes/useBakes';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import { FirstBakeSuggestions } from '@/features/recipes/FirstBakeSuggestions';
 import { ReminderBanner } from '@/features/reminders/ReminderBanner';
 import { TodayStarterCard } from '@/features/starters/TodayStarterCard';
@@ -25,7 +26,7 @@ export function TodayScreen(): ReactNode {
   const now = useNowForBakes(runningBakes);
   const sortedBakes = useSettledOrder(runningBakes, now);
   const isEmpty = sortedBakes.length === 0;
-  const planAction = { label: t('today.planBake'), onPress: () => router.navigate('/plan') };
+  const planAction = { label: t('today.planBake'), onPress: () => openPlan() };
   return (
     <TabScreen>
       <ScrollBody>

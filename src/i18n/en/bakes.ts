@@ -100,6 +100,7 @@ export const bakes = {
     overdueBy: '{{duration}} overdue',
     next: 'Next',
     ready: 'Ready {{time}}',
+    behindSchedule: 'Running late',
     finished: 'Finished',
     cancelled: 'Cancelled',
     progress: 'Step {{number}} of {{total}}',

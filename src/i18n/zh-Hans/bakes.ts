@@ -102,6 +102,7 @@ export const bakes: Translation<'bakes'> = {
     overdueBy: '超时 {{duration}}',
     next: '接下来',
     ready: '{{time}} 出炉',
+    behindSchedule: '进度落后',
     finished: '已完成',
     cancelled: '已取消',
     progress: '第 {{number}} 步，共 {{total}} 步',

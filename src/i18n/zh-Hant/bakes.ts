@@ -102,6 +102,7 @@ export const bakes: Translation<'bakes'> = {
     overdueBy: '逾時 {{duration}}',
     next: '接下來',
     ready: '{{time}} 出爐',
+    behindSchedule: '進度落後',
     finished: '已完成',
     cancelled: '已取消',
     progress: '第 {{number}} 步，共 {{total}} 步',
