@@ -10,12 +10,11 @@ import { mergeSnapshot } from '@/db/backupRepository';
 import { saveEntitlement } from '@/db/entitlementRepository';
 import { applyMigrations } from '@/db/migrate';
 import { FORMAT_VERSION } from '@/domain/backup/fileFormat';
-import { ignoreProgress } from '@/domain/backup/progress';
 import { serializeExportFile } from '@/domain/backup/snapshot';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createDatabase } from '@/services/database';
 
-import { buildSnapshot } from './fixtures/backup';
+import { buildSnapshot, ignoreProgress } from './fixtures/backup';
 import { getSundayAt } from './fixtures/bakes';
 
 // The builders use local times.

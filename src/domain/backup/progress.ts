@@ -4,8 +4,6 @@
  */
 export type ReportProgress = (fraction: number) => Promise<void>;
 
-export const ignoreProgress: ReportProgress = () => Promise.resolve();
-
 /** Maps one stage's progress onto the interval from `start` to `end` of the whole. */
 export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
   return (fraction) => report(start + fraction * (end - start));

@@ -1,11 +1,10 @@
-import { buildSnapshot, exportJson, storeSnapshot } from '@test/fixtures/backup';
+import { buildSnapshot, exportJson, storeSnapshot, ignoreProgress } from '@test/fixtures/backup';
 import { insertStarter } from '@test/fixtures/starters';
 import { createTestServices } from '@test/testServices';
 import { strFromU8, unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 
 import { createTitledFileName } from '@/domain/backup/fileNames';
-import { ignoreProgress } from '@/domain/backup/progress';
 import { loadSettings } from '@/state/settingsStore';
 
 import { writeCsvArchive, writeCsvFile } from './writeCsv';

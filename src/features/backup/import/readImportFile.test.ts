@@ -5,12 +5,12 @@ import {
   exportJson,
   readContent,
   storeSnapshot,
+  ignoreProgress,
 } from '@test/fixtures/backup';
 import { buildRecipe } from '@test/fixtures/recipes';
 import { createTestServices } from '@test/testServices';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { ignoreProgress } from '@/domain/backup/progress';
 import { serializeRecipeFile } from '@/domain/backup/recipeFile';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createLocalization } from '@/i18n/localization';
