@@ -49,7 +49,7 @@ export function ComparedEntry({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
         <Text variant="button" numberOfLines={3} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {date}
         </Text>
       </Column>
