@@ -7,12 +7,8 @@ const DETAIL = '/starters/sample-juniper';
 defineScreenshot('starters-empty', { path: LIST });
 defineScreenshot('starters-one', { path: LIST, scenario: 'starter-at-peak' });
 defineScreenshot('starters-unfed', { path: LIST, scenario: 'starter-unfed' });
+defineScreenshot('starters-refrigerated', { path: LIST, scenario: 'starter-refrigerated' });
 defineScreenshot('starters-neglected', { path: LIST, scenario: 'starter-neglected', height: 1000 });
-defineScreenshot('starters-several', {
-  path: LIST,
-  scenario: 'pro,several-starters',
-  height: 1300,
-});
 defineScreenshot('starters-lapsed', { path: LIST, scenario: 'several-starters', height: 1300 });
 defineScreenshot('starters-today', { scenario: 'pro,several-starters', height: 1100 });
 
@@ -20,7 +16,6 @@ for (const state of [
   'at-peak',
   'rising',
   'past-peak',
-  'refrigerated',
   'neglected',
   'unfed',
   'estimate',

@@ -24,6 +24,14 @@ describe('createNextFeeding', () => {
       waterG: 30,
     });
   });
+
+  it('proposes 1, 2 and 2 oz for a first feeding in imperial units', () => {
+    expect(createNextFeeding(buildStarter(), null, IDENTITY, 'imperial')).toMatchObject({
+      seedG: 28.3495,
+      flourG: 56.699,
+      waterG: 56.7,
+    });
+  });
 });
 
 it.each([

@@ -1,24 +1,35 @@
-import { isInRange } from '../math';
+import { isInRange, roundTo } from '../math';
+import type { Units } from '../settings';
 import { HOUR_MS, MINUTE_MS } from '../time';
+import { convertToGrams } from '../units';
 import { FEEDING_INTERVAL_MS, FEEDING_RANGES, type Feeding } from './feeding';
 import type { Starter } from './starter';
 
-const FIRST_FEEDING = { seedG: 25, flourG: 50, tempC: 24 } as const;
+const FIRST_SEED_G: Record<Units, number> = { metric: 25, imperial: convertToGrams(1, 'imperial') };
+const FIRST_TEMP_C = 24;
 
 /** The flour and water of the presets 1:1:1, 1:2:2 and 1:5:5, as multiples of `seedG`. */
 export const PRESET_MULTIPLIERS = [1, 2, 5] as const;
 
 export type FeedingWeights = Pick<Feeding, 'seedG' | 'flourG' | 'waterG'>;
 
-/** Repeats `lastFeeding` without its peak and note. A first feeding follows the starter's profile. */
+/**
+ * Repeats `lastFeeding` without its peak and note. A first feeding follows the starter's profile,
+ * with weights that are round numbers in `units`.
+ */
 export function createNextFeeding(
   starter: Starter,
   lastFeeding: Feeding | null,
   { id, fedAt }: Pick<Feeding, 'id' | 'fedAt'>,
+  units: Units = 'metric',
 ): Feeding {
+  const seedG = FIRST_SEED_G[units];
+  const flourG = 2 * seedG;
   const template = lastFeeding ?? {
-    ...FIRST_FEEDING,
-    waterG: Math.round((FIRST_FEEDING.flourG * starter.hydrationPct) / 100),
+    seedG,
+    flourG,
+    waterG: roundTo((flourG * starter.hydrationPct) / 100, 1),
+    tempC: FIRST_TEMP_C,
     flourType: starter.flourType,
     storage: 'room' as const,
   };

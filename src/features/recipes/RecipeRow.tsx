@@ -47,7 +47,7 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
       <BreadTile appearance={recipe.appearance} size={TILE_SIZE} />
       <Column gap="xs" fills>
         <Column gap="none">
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {recipe.title}
           </Text>
           {recipe.description !== '' && (

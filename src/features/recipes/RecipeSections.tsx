@@ -29,16 +29,16 @@ export function TimingSection({ recipe }: { recipe: Recipe }): ReactNode {
               <StepIllustration kind={kind} size={36} />
             </IllustrationTile>
             <Column gap="none" fills>
-              <Text isBold>{title}</Text>
+              <Row justify="space-between" wraps style={{ rowGap: 0 }}>
+                <Text isBold>{title}</Text>
+                <Text variant="numberSmall">{duration}</Text>
+              </Row>
               {note !== null && (
                 <Text variant="caption" color="textMuted">
                   {note}
                 </Text>
               )}
             </Column>
-            <Text variant="numberSmall" maxFontSizeMultiplier={1.3}>
-              {duration}
-            </Text>
           </Row>
         ))}
       </ListCard>

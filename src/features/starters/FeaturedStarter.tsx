@@ -5,6 +5,7 @@ import { canRecordPeak } from '@/domain/starters/feedingRules';
 import type { Starter } from '@/domain/starters/starter';
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
@@ -15,7 +16,7 @@ import { FeedingCycleCard } from './FeedingCycleCard';
 import { FeedButton, RecordPeakButton } from './feedings/FeedingButtons';
 import { PhaseGuide } from './PhaseGuide';
 import { ReadinessBadge } from './ReadinessBadge';
-import { openStarter } from './starterNavigation';
+import { openPlanWithStarter, openStarter } from './starterNavigation';
 import { StarterOverview } from './StarterOverview';
 import { formatStarterLabel, formatStarterProfile } from './starterText';
 import { StarterWarnings } from './StarterWarnings';
@@ -25,6 +26,7 @@ import { useStarterStatus } from './useStarterStatus';
 export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
   const localization = useLocalization();
   const { status, now } = useStarterStatus(starter.id);
+  const isPeakRecordable = status !== null && canRecordPeak(status.lastFeeding, now);
   return (
     <>
       <Card tone="highlight">
@@ -46,8 +48,16 @@ export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
           <StarterOverview status={status} now={now} titleVariant="heading" />
         </Touchable>
         <Row>
-          {status && canRecordPeak(status.lastFeeding, now) && (
-            <RecordPeakButton feedingId={status.lastFeeding.id} />
+          {isPeakRecordable && (
+            <RecordPeakButton variant="paper" feedingId={status.lastFeeding.id} />
+          )}
+          {!isPeakRecordable && status?.isReady && (
+            <Button
+              variant="paper"
+              label={localization.t('planner.title')}
+              onPress={() => openPlanWithStarter(starter.id)}
+              fills
+            />
           )}
           <FeedButton starter={starter} variant="ink" fills />
         </Row>

@@ -131,6 +131,15 @@ describe('the card on Today', () => {
   });
 });
 
+it('opens a plan from a starter at its logged peak', async () => {
+  insertStarter(services.database, {}, [{}]);
+  await renderApp(services, '/starters');
+
+  await press('Plan a bake');
+
+  expect(screen.getByRole('heading', { name: 'Plan a bake' })).toBeOnTheScreen();
+});
+
 it('says that Feed keeps a refrigerated starter in the fridge', async () => {
   insertStarter(services.database, {}, [{ storage: 'fridge' }]);
   await renderApp(services, '/starters');

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,7 +13,7 @@ import type { MenuItem } from '@/ui/overlay/prompts';
 import { showScoreHelp } from './ScoreBreakdown';
 import type { StarterEntry } from './starterAccess';
 import { archiveStarter, confirmAndDeleteStarter } from './starterActions';
-import { openStarterForm } from './starterNavigation';
+import { openPlanWithStarter, openStarterForm } from './starterNavigation';
 
 export function listStarterMenuItems(
   services: Services,
@@ -31,7 +30,7 @@ export function listStarterMenuItems(
     access !== 'archived' && {
       title: t('starters.manage.planBake'),
       icon: CalendarClock,
-      onSelect: () => router.navigate({ pathname: '/plan', params: { starterId: starter.id } }),
+      onSelect: () => openPlanWithStarter(starter.id),
     },
     {
       title: t('pdf.export'),

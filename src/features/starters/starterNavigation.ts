@@ -13,3 +13,7 @@ export function openStarterForm(starterId?: string): void {
 export function openFeedingForm(params: { starterId: string; feedingId?: string }): void {
   router.navigate({ pathname: '/log-feeding', params });
 }
+
+export function openPlanWithStarter(starterId: string): void {
+  router.navigate({ pathname: '/plan', params: { starterId } });
+}

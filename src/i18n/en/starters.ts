@@ -141,7 +141,7 @@ export const starters = {
     title: 'How high did it rise?',
     message: 'It peaked in {{duration}}. If it doubled, that’s 2×.',
     skip: 'I didn’t measure',
-    logged: 'Peak logged at {{duration}}',
+    logged: 'Peak logged after {{duration}}',
   },
   form: {
     addTitle: 'New starter',

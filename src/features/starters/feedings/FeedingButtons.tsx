@@ -23,10 +23,13 @@ export function FeedButton({ starter, ...props }: FeedButtonProps): ReactNode {
   );
 }
 
-export function RecordPeakButton({ feedingId }: { feedingId: string }): ReactNode {
+type RecordPeakButtonProps = Pick<ButtonProps, 'variant'> & { feedingId: string };
+
+export function RecordPeakButton({ feedingId, variant }: RecordPeakButtonProps): ReactNode {
   const services = useServices();
   return (
     <Button
+      variant={variant}
       label={useLocalization().t('starters.peak.action')}
       onPress={() => runAction(() => recordPeak(services, feedingId))}
       fills

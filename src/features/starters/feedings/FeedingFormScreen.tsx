@@ -9,8 +9,10 @@ import type { Starter } from '@/domain/starters/starter';
 import { useLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesProvider';
+import { getSettings } from '@/state/settingsStore';
 import { Button } from '@/ui/Button';
 import { useSchemaForm } from '@/ui/form/useSchemaForm';
+import { useSheetForm } from '@/ui/form/useSheetForm';
 import { runAction } from '@/ui/overlay/toast';
 import { MissingItemScreen } from '@/ui/screen/MissingItemScreen';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
@@ -19,7 +21,6 @@ import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { confirmAndDeleteFeeding, logFeeding, updateFeeding } from './feedingActions';
 import { FeedingFields } from './FeedingFields';
 import { requestWriteAccess } from '../starterActions';
-import { useSheetForm } from '@/ui/form/useSheetForm';
 
 interface FeedingFormParams {
   starterId: string;
@@ -45,7 +46,8 @@ function loadFormProps(
   }
   const [lastFeeding = null] = listRecentFeedings(database, starterId, 1);
   const identity = { id: createId(), fedAt: clock.getNow() };
-  return { starter, feeding: createNextFeeding(starter, lastFeeding, identity), isNew: true };
+  const feeding = createNextFeeding(starter, lastFeeding, identity, getSettings().units);
+  return { starter, feeding, isNew: true };
 }
 
 function FeedingForm({ starter, feeding, isNew }: FeedingFormProps): ReactNode {
