@@ -25,7 +25,10 @@ export function FeedingCycleCard({
   const milestones = [
     { label: t('starters.cycle.fed'), at: lastFeeding.fedAt },
     ...(hasPeak ? [{ label: t('starters.cycle.peak'), at: peakAt }] : []),
-    { label: t('starters.cycle.due'), at: feedingDueAt },
+    {
+      label: t(now > feedingDueAt ? 'starters.cycle.overdue' : 'starters.cycle.due'),
+      at: feedingDueAt,
+    },
   ];
 
   function getOffset(instant: number, fromAt = lastFeeding.fedAt): DimensionValue {

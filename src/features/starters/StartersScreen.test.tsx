@@ -140,6 +140,15 @@ it('opens a plan from a starter at its logged peak', async () => {
   expect(screen.getByRole('heading', { name: 'Plan a bake' })).toBeOnTheScreen();
 });
 
+it('labels a missed feeding time as past', async () => {
+  insertStarter(services.database, {}, [{}]);
+  await renderApp(services, '/starters');
+
+  await setClock(services, '2027-01-10T08:11');
+
+  expect(screen.getByText('Was due')).toBeOnTheScreen();
+});
+
 it('says that Feed keeps a refrigerated starter in the fridge', async () => {
   insertStarter(services.database, {}, [{ storage: 'fridge' }]);
   await renderApp(services, '/starters');

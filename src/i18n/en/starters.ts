@@ -86,7 +86,7 @@ export const starters = {
     helpStrength:
       'Under 50 is weak, and 80 or more is strong. A plan gives a weak starter more time.',
   },
-  cycle: { fed: 'Fed', peak: 'Peak', due: 'Next feeding' },
+  cycle: { fed: 'Fed', peak: 'Peak', due: 'Next feeding', overdue: 'Was due' },
   chart: {
     title: 'Last {{dayCount}} days',
     range: 'Chart range',
@@ -110,7 +110,7 @@ export const starters = {
     feed: 'Feed',
     feedNamed: 'Feed {{name}}',
     repeatFridgeHint:
-      'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water, back in the fridge. To wake it for a bake, open it and log a feeding at room temperature.',
+      'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water, back in the fridge. To wake it for a bake, tap its card and log a feeding at room temperature.',
     repeatHint: 'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water.',
     log: 'Log feeding',
     edit: 'Edit feeding',

@@ -80,7 +80,7 @@ export const starters: Translation<'starters'> = {
     },
     helpStrength: '低于 50 分为偏弱，80 分及以上为强健。酵种偏弱时，计划会多留些时间。',
   },
-  cycle: { fed: '喂养', peak: '峰值', due: '下次喂养' },
+  cycle: { fed: '喂养', peak: '峰值', due: '下次喂养', overdue: '本该喂养' },
   chart: {
     title: '最近 {{dayCount}} 天',
     range: '图表范围',

@@ -80,7 +80,7 @@ export const starters: Translation<'starters'> = {
     },
     helpStrength: '低於 50 分為偏弱，80 分以上為強健。酵種偏弱時，計畫會多留一些時間。',
   },
-  cycle: { fed: '餵養', peak: '高峰', due: '下次餵養' },
+  cycle: { fed: '餵養', peak: '高峰', due: '下次餵養', overdue: '本該餵養' },
   chart: {
     title: '最近 {{dayCount}} 天',
     range: '圖表範圍',

@@ -8,13 +8,12 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { NumberField } from '@/ui/form/NumberField';
 import { TextField } from '@/ui/form/TextField';
-import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 
 import type { RecipeFormProps } from './recipeForm';
-import { RemoveRowButton } from './RemoveRowButton';
+import { RemovableField } from './RemovableField';
 
 // A number field shows NaN as empty.
 const EMPTY_EXTRA: Extra = { name: '', grams: NaN, placement: 'dough' };
@@ -36,18 +35,15 @@ function ExtraCard({ form: { control }, index, onRemove }: ExtraCardProps): Reac
         placeholder={t('recipes.editor.extraNamePlaceholder')}
         lengthRange={RECIPE_RANGES.extraNameLength}
       />
-      <Row align="flex-start">
-        <Column fills>
-          <NumberField
-            control={control}
-            name={`extras.${index}.grams`}
-            label={t('recipes.editor.extraWeight', { position })}
-            quantity="weight"
-            range={RECIPE_RANGES.extraGrams}
-          />
-        </Column>
-        <RemoveRowButton label={t('recipes.editor.removeExtra', { position })} onPress={onRemove} />
-      </Row>
+      <RemovableField label={t('recipes.editor.removeExtra', { position })} onRemove={onRemove}>
+        <NumberField
+          control={control}
+          name={`extras.${index}.grams`}
+          label={t('recipes.editor.extraWeight', { position })}
+          quantity="weight"
+          range={RECIPE_RANGES.extraGrams}
+        />
+      </RemovableField>
       <Controller
         control={control}
         name={`extras.${index}.placement`}

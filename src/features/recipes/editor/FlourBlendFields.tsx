@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Controller, useFieldArray, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 
 import { isBlendComplete, RECIPE_RANGES } from '@/domain/recipes/recipe';
 import {
@@ -11,21 +10,53 @@ import {
 } from '@/domain/recipes/recipeEditing';
 import { useLocalization } from '@/i18n/localization';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/form/Field';
 import { NumberField } from '@/ui/form/NumberField';
 import { FlourTypeField } from '@/ui/form/PickerField';
-import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/Section';
 
 import type { RecipeFormProps } from './recipeForm';
-import { RemoveRowButton } from './RemoveRowButton';
+import { RemovableField } from './RemovableField';
 
-const MIN_TYPE_WIDTH = 160;
-const SHARE_WIDTH = 100;
+interface FlourRowProps extends RecipeFormProps {
+  index: number;
+}
 
-export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactNode {
+function FlourType({ form: { control }, index }: FlourRowProps): ReactNode {
+  const { t } = useLocalization();
+  const { field } = useController({ control, name: `flours.${index}.type` });
+  return (
+    <FlourTypeField
+      label={t('recipes.editor.flourType', { position: index + 1 })}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+function FlourCard({ form, index, onRemove }: FlourRowProps & { onRemove: () => void }): ReactNode {
+  const { t } = useLocalization();
+  const position = index + 1;
+  return (
+    <Card>
+      <FlourType form={form} index={index} />
+      <RemovableField label={t('recipes.editor.removeFlour', { position })} onRemove={onRemove}>
+        <NumberField
+          control={form.control}
+          name={`flours.${index}.pct`}
+          label={t('recipes.editor.flourShare', { position })}
+          quantity="percent"
+          range={RECIPE_RANGES.flourSharePct}
+        />
+      </RemovableField>
+    </Card>
+  );
+}
+
+export function FlourBlendFields({ form }: RecipeFormProps): ReactNode {
+  const { control } = form;
   const { t, formatNumber } = useLocalization();
-  const { fontScale } = useWindowDimensions();
   const { fields, replace } = useFieldArray({ control, name: 'flours' });
   const flours = useWatch({ control, name: 'flours' });
   const totalError = isBlendComplete(flours)
@@ -34,43 +65,18 @@ export function FlourBlendFields({ form: { control } }: RecipeFormProps): ReactN
 
   return (
     <Section title={t('recipes.editor.flourBlend')}>
-      {fields.map(({ id }, index) => {
-        const position = index + 1;
-        return (
-          <Row key={id} align="flex-start" wraps>
-            <Column style={{ flexGrow: 1, flexBasis: MIN_TYPE_WIDTH * fontScale }}>
-              <Controller
-                control={control}
-                name={`flours.${index}.type`}
-                render={({ field }) => (
-                  <FlourTypeField
-                    label={t('recipes.editor.flourType', { position })}
-                    value={field.value}
-                    onChange={field.onChange}
-                  />
-                )}
-              />
-            </Column>
-            {fields.length > 1 && (
-              <Row align="flex-start">
-                <Column style={{ width: SHARE_WIDTH * fontScale }}>
-                  <NumberField
-                    control={control}
-                    name={`flours.${index}.pct`}
-                    label={t('recipes.editor.flourShare', { position })}
-                    quantity="percent"
-                    range={RECIPE_RANGES.flourSharePct}
-                  />
-                </Column>
-                <RemoveRowButton
-                  label={t('recipes.editor.removeFlour', { position })}
-                  onPress={() => replace(removeFlourShare(flours, index))}
-                />
-              </Row>
-            )}
-          </Row>
-        );
-      })}
+      {fields.map(({ id }, index) =>
+        fields.length === 1 ? (
+          <FlourType key={id} form={form} index={index} />
+        ) : (
+          <FlourCard
+            key={id}
+            form={form}
+            index={index}
+            onRemove={() => replace(removeFlourShare(flours, index))}
+          />
+        ),
+      )}
       <FieldError message={totalError} />
       <Button
         isCompact

@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { FEEDING_RANGES, storageSchema, type Feeding } from '@/domain/starters/feeding';
 import { findPresetMultiplier, PRESET_MULTIPLIERS } from '@/domain/starters/feedingRules';
@@ -25,9 +26,14 @@ interface FeedingFieldsProps {
   form: UseFormReturn<Feeding>;
 }
 
-/** A field in a wrapping row, which it leaves when it would be narrower than `minWidth`. */
+/** A field in a wrapping row, which it leaves when it would be narrower than `minWidth` at 100% text. */
 function FieldCell({ minWidth, children }: { minWidth: number; children: ReactNode }): ReactNode {
-  return <Column style={{ flexGrow: 1, flexBasis: minWidth }}>{children}</Column>;
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>
+      {children}
+    </Column>
+  );
 }
 
 function TimeField({ form: { control, trigger } }: FeedingFieldsProps): ReactNode {
