@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import type { Bake } from '@/domain/bakes/bake';
 import { calculateRealBulkMinutes, getFinishAt } from '@/domain/bakes/bakeTimes';
 import { useLocalization } from '@/i18n/localization';
+import { Confetti } from '@/ui/Confetti';
 import { EmptyState } from '@/ui/EmptyState';
 import { BreadIllustration } from '@/ui/illustrations/BreadIllustration';
 import { JarIllustration } from '@/ui/illustrations/JarIllustration';
 import { Row } from '@/ui/layout';
 import { StatTile } from '@/ui/StatTile';
-
-import { Confetti } from '@/ui/Confetti';
 
 /** Heads a bake that is finished or cancelled. */
 export function BakeOutcomeCard({ bake, now }: { bake: Bake; now: number }): ReactNode {

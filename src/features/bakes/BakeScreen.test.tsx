@@ -190,7 +190,7 @@ describe('a planned bake', () => {
 
     await press('Change time');
 
-    expect(screen.getByText(/at most 24 hours ago/)).toBeOnTheScreen();
+    expect(screen.getByText(/more than 24 h ago/)).toBeOnTheScreen();
   });
 
   it('starts now', async () => {

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Bake } from '@/domain/bakes/bake';
 import { canCheckDough, type BakeFocus } from '@/domain/bakes/bakeFocus';
 import { CheckDoughButton } from '@/features/dough-check/CheckDoughButton';
 import { useLocalization } from '@/i18n/localization';
@@ -18,37 +19,39 @@ import { getFocusTitle, getFocusTone } from './focusPresentation';
 import { FocusTimer } from './FocusTimer';
 import { PhaseProgress } from './PhaseProgress';
 
-function StatusAccessory({ focus }: { focus: BakeFocus }): ReactNode {
+function ChangeTimeButton({ bake }: { bake: Bake }): ReactNode {
   const { t } = useLocalization();
   const services = useServices();
-  const { bake } = focus;
-  if (bake.status === 'planned') {
-    return (
-      <Button
-        isCompact
-        icon={CalendarClock}
-        label={t('bakes.action.changeTime')}
-        onPress={() => runAction(() => runChangeTime(services, bake))}
-      />
-    );
-  }
-  if (canCheckDough(focus)) return <CheckDoughButton bakeId={bake.id} />;
-  return <FocusIllustration focus={focus} size={76} />;
+  return (
+    <Button
+      isCompact
+      icon={CalendarClock}
+      label={t('bakes.action.changeTime')}
+      onPress={() => runAction(() => runChangeTime(services, bake))}
+    />
+  );
 }
 
 /** Heads a running bake. */
 export function BakeStatusCard({ focus }: { focus: BakeFocus }): ReactNode {
   const localization = useLocalization();
+  const { bake } = focus;
+  const isPlanned = bake.status === 'planned';
+  const hasButton = isPlanned || canCheckDough(focus);
   return (
     <Card tone={getFocusTone(focus)}>
-      <Row wraps>
+      <Row wraps={hasButton}>
         <Column gap="none" style={styles.timer}>
           <Text variant="label">{getFocusTitle(localization, focus)}</Text>
           <FocusTimer focus={focus} size="medium" />
         </Column>
-        <Column style={styles.accessory}>
-          <StatusAccessory focus={focus} />
-        </Column>
+        {hasButton ? (
+          <Column style={styles.button}>
+            {isPlanned ? <ChangeTimeButton bake={bake} /> : <CheckDoughButton bakeId={bake.id} />}
+          </Column>
+        ) : (
+          <FocusIllustration focus={focus} size={76} />
+        )}
       </Row>
       <PhaseProgress focus={focus} />
     </Card>
@@ -58,6 +61,6 @@ export function BakeStatusCard({ focus }: { focus: BakeFocus }): ReactNode {
 const styles = StyleSheet.create({
   // As wide as a four-digit countdown, so that the row does not wrap and unwrap as the digits change.
   timer: { minWidth: 150, flexGrow: 100, flexShrink: 1 },
-  // The timer takes the free width of a shared line. On its own line, the accessory takes it.
-  accessory: { flexGrow: 1 },
+  // The timer takes the free width of a shared line. On its own line, the button takes it.
+  button: { flexGrow: 1 },
 });

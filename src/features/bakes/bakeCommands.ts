@@ -152,7 +152,7 @@ export async function runChangeTime(services: Services, bake: Bake): Promise<voi
   });
   if (startAt === null) return;
   if (!isStartAtAllowed(startAt, services.clock.getNow())) {
-    showToast({ tone: 'error', message: t('bakes.toast.startTooEarly') });
+    showToast({ tone: 'error', message: t('planner.time.tooOld') });
     return;
   }
   const change = changeBake(services, bake.id, (storedBake, now) =>

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { isEndOnNextDay } from '@/domain/planner/availability';
 import type { UnavailableInterval } from '@/domain/settings';
@@ -25,6 +25,8 @@ import {
 } from './availabilityText';
 import { INTERVAL_STYLES } from './intervalStyles';
 
+/** At the default text size. The two fields stack when they do not fit side by side. */
+const TIME_FIELD_WIDTH = 136;
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 interface TimeOfDayFieldProps {
@@ -36,6 +38,7 @@ interface TimeOfDayFieldProps {
 function TimeOfDayField({ label, minuteOfDay, onChange }: TimeOfDayFieldProps): ReactNode {
   const { formatTime } = useLocalization();
   const { dateTimePicker } = useServices();
+  const { fontScale } = useWindowDimensions();
   const value = convertMinuteToInstant(minuteOfDay);
 
   async function chooseTime(): Promise<void> {
@@ -44,7 +47,7 @@ function TimeOfDayField({ label, minuteOfDay, onChange }: TimeOfDayFieldProps): 
   }
 
   return (
-    <View style={{ flexGrow: 1, flexBasis: 136 }}>
+    <View style={{ flexGrow: 1, flexBasis: TIME_FIELD_WIDTH * fontScale }}>
       <PickerField label={label} valueText={formatTime(value)} icon={Clock} onPress={chooseTime} />
     </View>
   );

@@ -73,7 +73,7 @@ describe('Start', () => {
     await chooseStart(services, Date.parse('2027-01-08T13:09'));
     await press('Start');
 
-    expect(screen.getAllByText(/at most 24 h ago/)[0]).toBeVisible();
+    expect(screen.getAllByText(/more than 24 h ago/)[0]).toBeVisible();
     expect(listBakes(services.database)).toEqual([]);
   });
 
@@ -127,7 +127,7 @@ describe('fields', () => {
 
   test.each([
     ['29', /sours faster than it rises/],
-    ['10', /Bulk is held at 14 h/],
+    ['10', /capped bulk at 14 h/],
   ])('show a note for a room at %s °C', async (text, note) => {
     await openPlan();
     await fillField('Room', text);

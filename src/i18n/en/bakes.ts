@@ -147,7 +147,6 @@ export const bakes = {
     cancelled: 'Bake cancelled.',
     undone: 'Undone.',
     undoFailed: 'This bake has changed since then, so there’s nothing to undo.',
-    startTooEarly: 'A bake can start at most 24 hours ago. Pick a later time.',
   },
   timingQuestion: {
     title: '{{title}}: when was it done?',

@@ -33,7 +33,7 @@ export const planner = {
     finishesAt: 'Out of the oven {{time}}',
     startNow: 'Start now instead',
     backdated: 'This start has passed, so the steps that are over will be marked done.',
-    tooOld: 'A bake can start at most 24 h ago. Choose a later time.',
+    tooOld: 'That’s more than 24 h ago. Choose a later start.',
   },
   overview: {
     mix: 'Mix',
@@ -84,8 +84,8 @@ export const planner = {
   },
   notes: {
     bulkLimit: {
-      min: 'This dough is very fast. Bulk is held at {{duration}}, so check it early.',
-      max: 'This dough is very slow. Bulk is held at {{duration}}, and it may need longer.',
+      min: 'This dough is very fast. We’ve kept bulk to a minimum of {{duration}}, so check it early.',
+      max: 'This dough is very slow. We’ve capped bulk at {{duration}}, and it may need longer.',
     },
     souring: 'Above {{temperature}}, dough sours faster than it rises. Find it a cooler spot.',
     proposedProof:

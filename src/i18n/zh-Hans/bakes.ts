@@ -149,7 +149,6 @@ export const bakes: Translation<'bakes'> = {
     cancelled: '烘焙已取消。',
     undone: '已撤销。',
     undoFailed: '这次烘焙之后又有变动，无法撤销。',
-    startTooEarly: '开始时间最早只能是 24 小时前，请选晚一些的时间。',
   },
   timingQuestion: {
     title: '{{title}}是什么时候完成的？',

@@ -149,7 +149,6 @@ export const bakes: Translation<'bakes'> = {
     cancelled: '烘焙已取消。',
     undone: '已復原。',
     undoFailed: '這次烘焙之後又有變動，無法復原。',
-    startTooEarly: '開始時間最早只能是 24 小時前，請選晚一點的時間。',
   },
   timingQuestion: {
     title: '{{title}}是什麼時候完成的？',
