@@ -29,7 +29,6 @@ import { Section } from '@/ui/Section';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
 
-
 import { rateBakeLog, removeBakeLog } from '../bakeLogActions';
 import { openComparison, openLogBake } from '../journalNavigation';
 import { formatCondition } from '../journalText';
