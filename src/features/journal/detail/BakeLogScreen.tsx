@@ -36,10 +36,11 @@ import { MissingEntryScreen } from '../MissingEntryScreen';
 import { RatingControl } from '../RatingControl';
 import { PhotoGallery } from './PhotoGallery';
 
+// The widths fit each label at the largest text size, and one row on a 390-point screen.
 const CONDITION_TILES = [
-  { field: 'hydrationPct', labelKey: 'common.formula.hydration', minWidth: 90 },
-  { field: 'roomTempC', labelKey: 'common.formula.room', minWidth: 90 },
-  { field: 'bulkMinutes', labelKey: 'journal.bulkTime', minWidth: 140 },
+  { field: 'hydrationPct', labelKey: 'common.formula.hydration', minWidth: 106 },
+  { field: 'roomTempC', labelKey: 'common.formula.room', minWidth: 96 },
+  { field: 'bulkMinutes', labelKey: 'journal.bulkTime', minWidth: 130 },
 ] as const;
 
 function ConditionTiles({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
