@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-
 import { createHttpDoughCheckClient } from '@/services/httpDoughCheckClient';
 import { getReleaseSettings } from '@/services/releaseSettings';
+import { randomUUID } from 'expo-crypto';
 
 import type { PreviewServices } from '../devServices';
 import { createAdjustableClock } from './adjustableClock';

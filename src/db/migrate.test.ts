@@ -1,6 +1,5 @@
-import { readMigrationFiles } from 'drizzle-orm/migrator';
-
 import { openTestConnection } from '@test/testDatabase';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { applyMigrations } from './migrate';
 import migrations from './migrations/statements.json';

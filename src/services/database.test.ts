@@ -1,6 +1,7 @@
+import { createTestDatabase } from '@test/testDatabase';
+
 import { bakes } from '@/db/tables/bakes';
 import { storedValues } from '@/db/tables/storedValues';
-import { createTestDatabase } from '@test/testDatabase';
 
 function insertValue(database, key) {
   database.write([storedValues], () =>

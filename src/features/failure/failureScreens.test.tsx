@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
-import { getStoredSettings, updateSettings } from '@/db/settingsRepository';
-import migrations from '@/db/migrations/statements.json';
 import { press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
+
+import migrations from '@/db/migrations/statements.json';
+import { getStoredSettings, updateSettings } from '@/db/settingsRepository';
 
 async function renderWithUnsupportedDatabase() {
   jest.spyOn(console, 'error').mockImplementation();

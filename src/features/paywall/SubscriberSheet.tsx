@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Confetti } from '@/ui/Confetti';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
+import { Confetti } from '@/ui/Confetti';
 import { EmptyState } from '@/ui/EmptyState';
 import { BreadIllustration } from '@/ui/illustrations/BreadIllustration';
 import { JarIllustration } from '@/ui/illustrations/JarIllustration';

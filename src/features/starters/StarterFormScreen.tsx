@@ -13,6 +13,7 @@ import { NumberField } from '@/ui/form/NumberField';
 import { FlourTypeField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { useSchemaForm } from '@/ui/form/useSchemaForm';
+import { useSheetForm } from '@/ui/form/useSheetForm';
 import { Column } from '@/ui/layout';
 import { ListCard, SwitchRow } from '@/ui/ListRow';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
@@ -22,7 +23,6 @@ import { Text } from '@/ui/Text';
 
 import { MissingStarterScreen } from './MissingStarterScreen';
 import { addStarter, updateStarter } from './starterActions';
-import { useSheetForm } from '@/ui/form/useSheetForm';
 
 function createBlankStarter({ createId, clock }: Services): Starter {
   return {

@@ -1,11 +1,11 @@
+import { advanceTimers, fillField, press } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createRangeSchema } from '@/domain/schemas';
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { loadSettings } from '@/state/settingsStore';
-import { advanceTimers, fillField, press } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 
 import { Button } from '../Button';
 import { StepperField } from './StepperField';
