@@ -78,7 +78,7 @@ module.exports = defineConfig([
     files: SOURCE_FILES,
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: { parserOptions: { project: ['tsconfig.json', 'server/tsconfig.json'] } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',

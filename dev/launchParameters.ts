@@ -12,4 +12,5 @@ function takeUrlParameter(name: string): string | null {
 export const launchParameters = {
   scenarioNames: takeUrlParameter('scenario'),
   now: takeUrlParameter('now'),
+  fontScale: takeUrlParameter('fontScale'),
 };

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { clear } from 'idb-keyval';
 import { createElement } from 'react';
+import { Dimensions } from 'react-native';
 
 import type { PreviewServices } from './devServices';
 import { launchParameters } from './launchParameters';
@@ -25,7 +26,9 @@ async function applyScenarios(services: PreviewServices, names: string): Promise
 }
 
 async function startPreview(): Promise<PreviewServices> {
-  const { scenarioNames, now } = launchParameters;
+  const { scenarioNames, now, fontScale } = launchParameters;
+  // React Native for Web always reports 1. Layouts read this value; `scaleText` enlarges the text.
+  if (fontScale !== null) Dimensions.get('window').fontScale = Number(fontScale);
   if (scenarioNames !== null) {
     localStorage.clear();
     await clear();

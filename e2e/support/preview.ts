@@ -6,14 +6,15 @@ export interface PreviewOptions {
   scenario?: string;
   /** A local time. The default is a Saturday. */
   now?: string;
+  fontScale?: number;
 }
 
 export async function openPreview(
   page: Page,
-  { path = '/', scenario = 'empty', now = '2027-01-09T13:10' }: PreviewOptions = {},
+  { path = '/', scenario = 'empty', now = '2027-01-09T13:10', fontScale = 1 }: PreviewOptions = {},
 ) {
   const separator = path.includes('?') ? '&' : '?';
-  await page.goto(`${path}${separator}${new URLSearchParams({ scenario, now })}`);
+  await page.goto(`${path}${separator}${new URLSearchParams({ scenario, now, fontScale })}`);
   await page.getByRole('heading').first().waitFor();
 }
 

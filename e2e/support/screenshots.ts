@@ -47,12 +47,13 @@ export function defineScreenshot(name: string, { height, arrange, ...options }: 
 
         page.on('pageerror', (error) => expect.soft(error).toBeUndefined());
 
-        await openPreview(page, options);
+        const fontScale = variantName === 'large-text' ? 2 : 1;
+        await openPreview(page, { ...options, fontScale });
         await arrange?.(page, t);
         // Lists measure their rows and images decode after the first paint.
         await page.waitForTimeout(400);
-        if (variantName === 'large-text') {
-          await scaleText(page, 2);
+        if (fontScale !== 1) {
+          await scaleText(page, fontScale);
           await page.waitForTimeout(400);
         }
         await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });

@@ -35,12 +35,6 @@ export function listRunningBakes(database: Database): Bake[] {
   return [...runningBakesByRowJson.values()];
 }
 
-/** Bakes of every status, earliest start first. */
-export function listBakes(database: Database): Bake[] {
-  const rows = database.orm.select().from(bakes).orderBy(asc(bakes.startAt)).all();
-  return rows.map((row) => bakeSchema.parse(row));
-}
-
 /** The bake with the latest start, of any status. */
 export function findLatestBake(database: Database): Bake | null {
   const [row] = database.orm.select().from(bakes).orderBy(desc(bakes.startAt)).limit(1).all();

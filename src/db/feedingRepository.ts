@@ -41,12 +41,6 @@ export function listFeedingsSince(
     .map((row) => feedingSchema.parse(row));
 }
 
-/** The feedings of every starter, oldest first. */
-export function listFeedings(database: Database): Feeding[] {
-  const rows = database.orm.select().from(feedings).orderBy(asc(feedings.fedAt)).all();
-  return rows.map((row) => feedingSchema.parse(row));
-}
-
 /** Inserts the feeding, or replaces the one with its id. */
 export function saveFeeding(database: Database, feeding: Feeding): void {
   const row = feedingSchema.parse(feeding);

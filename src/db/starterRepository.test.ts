@@ -1,9 +1,10 @@
 import { buildFeeding, buildStarter, insertStarter } from '@test/fixtures/starters';
+import { listFeedings } from '@test/storedRecords';
 import { createTestDatabase } from '@test/testDatabase';
 
 import { FreeLimitError } from '@/domain/tier';
 
-import { listFeedings, listRecentFeedings, saveFeeding } from './feedingRepository';
+import { listRecentFeedings, saveFeeding } from './feedingRepository';
 import {
   activateStarter,
   deleteStarter,

@@ -10,7 +10,7 @@ const minuteOfDaySchema = z.number().int().min(0).max(1439);
  * Local wall-clock hours in which the baker does no task. An interval whose `endMinute` is not
  * after its `startMinute` ends on the next day, so equal values cover 24 hours.
  */
-export const unavailableIntervalSchema = z.object({
+const unavailableIntervalSchema = z.object({
   kind: z.enum(['sleep', 'away']),
   /** The days on which the interval starts; 0 is Sunday. */
   weekdays: z.array(z.number().int().min(0).max(6)),

@@ -3,7 +3,7 @@ import type { TempScale, Units } from './settings';
 
 const GRAMS_PER_OUNCE = 28.3495;
 
-export function convertFromGrams(grams: number, units: Units): number {
+function convertFromGrams(grams: number, units: Units): number {
   return units === 'imperial' ? grams / GRAMS_PER_OUNCE : grams;
 }
 
@@ -16,7 +16,7 @@ export function convertDifferenceFromCelsius(differenceC: number, scale: TempSca
   return scale === 'fahrenheit' ? (differenceC * 9) / 5 : differenceC;
 }
 
-export function convertFromCelsius(tempC: number, scale: TempScale): number {
+function convertFromCelsius(tempC: number, scale: TempScale): number {
   return scale === 'fahrenheit' ? (tempC * 9) / 5 + 32 : tempC;
 }
 

@@ -1,8 +1,9 @@
 import { buildBake } from '@test/fixtures/bakes';
+import { listBakes } from '@test/storedRecords';
 import { createTestServices, TEST_NOW } from '@test/testServices';
 import fc from 'fast-check';
 
-import { findBake, listBakes, saveBake } from '@/db/bakeRepository';
+import { findBake, saveBake } from '@/db/bakeRepository';
 import { advanceBake } from '@/domain/bakes/advanceBake';
 import { getBakeFocus } from '@/domain/bakes/bakeFocus';
 import { markStepDone, skipStep } from '@/domain/bakes/endStep';

@@ -84,7 +84,7 @@ export function SwitchRow({ isOn, onChange, ...text }: SwitchRowProps): ReactNod
   );
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 

@@ -1,6 +1,6 @@
+import { listBakes } from '@test/storedRecords';
 import { screen } from 'expo-router/testing-library';
 
-import { listBakes } from '@/db/bakeRepository';
 import { updateSettings } from '@/db/settingsRepository';
 
 import { fillField, press, renderApp } from '../renderApp';

@@ -1,10 +1,10 @@
 import { createFakeClock } from '@test/fakes/fakeClock';
 import { buildBake, getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { insertStarter } from '@test/fixtures/starters';
+import { listFeedings } from '@test/storedRecords';
 import { createTestDatabase } from '@test/testDatabase';
 
 import { findBake, saveBake } from '@/db/bakeRepository';
-import { listFeedings } from '@/db/feedingRepository';
 import { deleteStarter } from '@/db/starterRepository';
 import { getFeedingEventId } from '@/domain/bakes/bakeEvents';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';

@@ -2,10 +2,11 @@ import { buildBake, getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { insertLoggedBake } from '@test/fixtures/plans';
 import { insertStarter } from '@test/fixtures/starters';
 import { fillField, press, renderApp, setClock } from '@test/renderApp';
+import { listBakes } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { findLatestBake, listBakes, saveBake } from '@/db/bakeRepository';
+import { findLatestBake, saveBake } from '@/db/bakeRepository';
 
 async function openPlan(arrange = (_database) => {}, url = '/plan') {
   const services = createTestServices();

@@ -1,10 +1,10 @@
 import { grantPro } from '@test/fixtures/entitlement';
 import { addRecipes } from '@test/fixtures/recipes';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
+import { listBakes } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listBakes } from '@/db/bakeRepository';
 import { countUserRecipes, listUserRecipes } from '@/db/recipeRepository';
 
 const SEARCH_LABEL = 'Search recipes or ingredients';

@@ -10,7 +10,7 @@ import { useReminderStore } from './reminderStore';
 import { TEST_REMINDER_ID } from './sendTestReminder';
 
 /** Android holds 50 triggers and iOS 64. The test reminder and the countdown take the other two. */
-export const MAX_PENDING_REMINDERS = 48;
+const MAX_PENDING_REMINDERS = 48;
 
 /** An inexact Android alarm can be this late, and must not be cancelled while it is on its way. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;

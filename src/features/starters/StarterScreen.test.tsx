@@ -2,10 +2,10 @@ import { getSaturdayAt } from '@test/fixtures/bakes';
 import { grantPro } from '@test/fixtures/entitlement';
 import { insertStarter } from '@test/fixtures/starters';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
+import { listFeedings } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listFeedings } from '@/db/feedingRepository';
 import { DAY_MS } from '@/domain/time';
 
 const UNMEASURED = { riseRatio: null, hoursToPeak: null };

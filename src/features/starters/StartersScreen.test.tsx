@@ -1,10 +1,10 @@
 import { grantPro } from '@test/fixtures/entitlement';
 import { insertStarter } from '@test/fixtures/starters';
 import { advanceTimers, fillField, press, renderApp, setClock } from '@test/renderApp';
+import { listFeedings } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listFeedings } from '@/db/feedingRepository';
 import { listActiveStarters, listStarters } from '@/db/starterRepository';
 
 const SECOND_STARTER = { id: 'starter-2', name: 'Barnaby', createdAt: Date.parse('2027-01-01') };
