@@ -5,6 +5,7 @@ process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject(['**/*.test.ts']),
