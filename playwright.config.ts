@@ -11,6 +11,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'benchmark', workers: 1 },
   ],
   use: {
     baseURL: `http://127.0.0.1:${port}`,

@@ -29,4 +29,9 @@ export const bakeScenarios: Record<string, Scenario> = {
   'bake-cancelled': (services) =>
     void changeBake(services, addSampleBake(services, { elapsedMin: 131 }).id, cancelBake),
   'several-bakes': addSampleBakes,
+  'ten-bakes'(services) {
+    for (let index = 0; index < 10; index += 1) {
+      addSampleBake(services, { id: `sample-bake-${index}`, elapsedMin: 70 + 13 * index });
+    }
+  },
 };
