@@ -4,7 +4,8 @@ const { createNodeProject, createPlatformProject } = require('./test/jestProject
 process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a file also compiles the app.
+  testTimeout: 300_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
