@@ -8,6 +8,7 @@ import type { ChoiceProps } from './Chip';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -16,6 +17,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCrowded = useIsNarrow() && options.length > 2;
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -35,9 +37,10 @@ export function SegmentedControl<Value extends string | number>({
           style={styles.segment}
         >
           <Text
+            variant={isCrowded ? 'caption' : 'body'}
             isBold
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={isCrowded ? 1.3 : 1.2}
             color={index === selectedIndex ? 'onHighlight' : 'textMuted'}
           >
             {option.label}

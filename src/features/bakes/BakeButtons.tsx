@@ -14,10 +14,10 @@ import { Button, type ButtonProps, type ButtonVariant } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { runDelay, runMarkDone, runMarkFed, runStartNow } from './bakeCommands';
 import { getEventTitle, getStepTitle } from './stepTitles';
-import { useIsNarrow } from './useIsNarrow';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 

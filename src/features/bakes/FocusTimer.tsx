@@ -65,6 +65,8 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
   const localization = useLocalization();
   const { text, parts, prefix, suffix } = useTimerReading(focus);
   const variants = SIZES[size];
+  // The number font has no Chinese glyphs, and their fallback is not bold.
+  const wordVariant = localization.language === 'en' ? variants.value : 'display';
   const caption = isTaskDue(focus)
     ? null
     : getCountdownCaption(localization, focus.bake, focus.event);
@@ -72,7 +74,7 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
   return (
     <Column accessible role="timer" aria-label={label} gap="none" align={align}>
       <Row align="baseline" justify={align} wraps style={{ rowGap: 0 }}>
-        {parts.length === 0 && <Text variant={variants.value}>{text}</Text>}
+        {parts.length === 0 && <Text variant={wordVariant}>{text}</Text>}
         {prefix ? <Text variant={variants.unit}>{prefix}</Text> : null}
         {parts.map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">

@@ -15,6 +15,7 @@ import { showDialog } from '@/ui/overlay/dialog';
 import { useBodyPadding } from '@/ui/screen/ScrollBody';
 import { StackScreen } from '@/ui/screen/StackScreen';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { BakeButtons } from './BakeButtons';
 import { BakeScreen } from './BakeScreen';
@@ -28,7 +29,6 @@ import {
 import { FocusTimer } from './FocusTimer';
 import { PhaseProgress } from './PhaseProgress';
 import { useNowForBakes, useStoredBake } from './useBakes';
-import { useIsNarrow } from './useIsNarrow';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.14;
 

@@ -14,13 +14,13 @@ import {
 } from '@/features/bakes/focusPresentation';
 import { FocusTimer } from '@/features/bakes/FocusTimer';
 import { PhaseProgress } from '@/features/bakes/PhaseProgress';
-import { useIsNarrow } from '@/features/bakes/useIsNarrow';
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { BakeLink } from './BakeLink';
 

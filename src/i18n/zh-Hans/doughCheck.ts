@@ -52,7 +52,7 @@ export const doughCheck: Translation<'doughCheck'> = {
     done: '检测已删除',
   },
   unavailable: {
-    title: '现在没有可检测的面团',
+    title: '现在无法检测',
     message: '主发酵、最后发酵和冷藏发酵期间都可以检测。',
   },
 };

@@ -52,7 +52,7 @@ export const doughCheck: Translation<'doughCheck'> = {
     done: '檢測已刪除',
   },
   unavailable: {
-    title: '現在沒有可檢測的麵團',
+    title: '目前無法檢測',
     message: '基礎發酵、最後發酵和冷藏發酵期間都可以檢測。',
   },
 };

@@ -30,12 +30,12 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
       style={[styles.toast, { bottom: spacing.md + bottomInset }]}
     >
       <Icon icon={toast.tone === 'error' ? CircleAlert : CircleCheck} color="toastAction" />
-      <Text isBold color="onToast" style={styles.message}>
+      <Text isBold color="onToast" maxFontSizeMultiplier={1.5} style={styles.message}>
         {toast.message}
       </Text>
       {toast.onUndo && (
         <Touchable label={t('common.undo')} onPress={undoToast} style={styles.undo}>
-          <Text variant="button" color="toastAction">
+          <Text variant="button" color="toastAction" maxFontSizeMultiplier={1.5}>
             {t('common.undo')}
           </Text>
         </Touchable>

@@ -10,6 +10,7 @@ import { PhotoViewer } from '@/ui/photo/PhotoViewer';
 import { StoredPhoto } from '@/ui/photo/StoredPhoto';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { BakeLogCover } from '../BakeLogCover';
 
@@ -17,6 +18,7 @@ import { BakeLogCover } from '../BakeLogCover';
 export function ComparedEntry({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
   const { t, formatDate } = useLocalization();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const isNarrow = useIsNarrow();
   const { title, bakedAt, photos } = bakeLog;
   const date = formatDate(bakedAt, 'date');
   const getPhotoLabel = (index: number): string =>
@@ -46,7 +48,12 @@ export function ComparedEntry({ bakeLog }: { bakeLog: BakeLog }): ReactNode {
       )}
       <View style={styles.spacer} />
       <Column accessible gap="none" style={styles.text}>
-        <Text variant="button" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={isNarrow ? 'caption' : 'button'}
+          isBold
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
