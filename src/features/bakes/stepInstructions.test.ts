@@ -2,6 +2,7 @@ import { createFakeSystem } from '@test/fakes/fakeSystem';
 import { buildBake, getSaturdayAt, getStep } from '@test/fixtures/bakes';
 
 import { createStartEvent } from '@/domain/bakes/bakeEvents';
+import { findCuratedRecipe, listCuratedRecipes } from '@/domain/recipes/curatedRecipes';
 import { appearanceSchema, DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
 import { DEFAULT_SETTINGS, languageSchema } from '@/domain/settings';
 import { createLocalization } from '@/i18n/localization';
@@ -81,28 +82,77 @@ it.each(['tin', 'slab', 'roundFlat'])('tells a %s bread to use no banneton or po
   expect(text).not.toMatch(/banneton|Dutch oven|score|\bpot\b/);
 });
 
-it('defers to the method of a hearth loaf that has one', () => {
-  expect(getInstruction('bake', { method: 'Bake unscored on a tray.' })).toContain(
-    'as the method says',
-  );
-});
-
-it('defers to the method for shaping', () => {
-  expect(getInstruction('shape', { method: 'Round loosely, seam down.' })).toContain(
-    'Form it as the method says.',
-  );
-});
-
 it('folds a rye dough without stretching it', () => {
   expect(getInstruction('fold', { category: 'rye' })).toContain('without stretching');
 });
 
+it('treats a mostly rye dough as rye in any category', () => {
+  const flours = [
+    { type: 'wholeRye', pct: 60 },
+    { type: 'bread', pct: 40 },
+  ];
+  expect(getInstruction('fold', { category: 'country', flours })).toContain('without stretching');
+});
+
+describe('a recipe with a method', () => {
+  const getCuratedInstruction = (id, kind) => getInstruction(kind, findCuratedRecipe('en', id));
+
+  it('gives the mix weights without combining them, as a scald may come first', () => {
+    expect(getCuratedInstruction('sweetcorn-loaf', 'mix')).toMatch(
+      /^Weigh 500\sg flour and 340\sg water, and start the dough as the method says\./,
+    );
+  });
+
+  it('lists the extras at the mix', () => {
+    expect(getCuratedInstruction('borodinsky', 'mix')).toMatch(/for the dough: Red rye malt 30\sg/);
+  });
+
+  it('points to the method for other additions at bulk', () => {
+    expect(getCuratedInstruction('miche', 'bulk')).toContain('anything else that goes in now');
+  });
+
+  it('keeps the target rise as a guide', () => {
+    expect(getCuratedInstruction('rugbrod', 'bulk')).toContain('about 50% rise is usual');
+  });
+
+  it('points to the method for additions at a fold', () => {
+    expect(getCuratedInstruction('longan-walnut-loaf', 'fold')).toContain('goes in now');
+  });
+
+  it('mentions no additions at a fold when the dough has no extras', () => {
+    expect(getCuratedInstruction('country-loaf', 'fold')).not.toContain('goes in now');
+  });
+
+  it('folds a rye dough without stretching it', () => {
+    expect(getCuratedInstruction('light-rye', 'fold')).toContain('without stretching');
+  });
+
+  it('defers to the method for cooling', () => {
+    const bake = buildBake({ recipe: findCuratedRecipe('en', 'grape-schiacciata') });
+    expect(getEventInstruction(buildLocalization(), bake, { type: 'finish', at: 0 })).toContain(
+      'unless the method says otherwise',
+    );
+  });
+
+  it.each(listCuratedRecipes('en'))('defers on technique in each step of $id', (recipe) => {
+    const bake = buildBake({ recipe });
+    const instructions = bake.steps
+      .filter(({ kind }) => kind !== 'autolyse' && kind !== 'retard')
+      .map((step) => getStepInstruction(buildLocalization(), bake, step));
+
+    expect(instructions.filter((instruction) => !instruction.includes('method'))).toEqual([]);
+  });
+});
+
 it.each(languageSchema.options)(
-  'has a complete %s instruction for each shape and step',
+  'has a complete %s instruction for each shape and step, with and without a method',
   (language) => {
     const localization = buildLocalization({ language });
-    for (const shape of appearanceSchema.shape.shape.options) {
-      const bake = buildBake({ recipe: { appearance: buildAppearance(shape), proofMinutes: 60 } });
+    const recipes = appearanceSchema.shape.shape.options.flatMap((shape) =>
+      ['', 'Bake it.'].map((method) => ({ appearance: buildAppearance(shape), method })),
+    );
+    for (const recipe of recipes) {
+      const bake = buildBake({ recipe: { ...recipe, proofMinutes: 60 } });
       for (const step of bake.steps) {
         expect(getStepInstruction(localization, bake, step)).not.toMatch(/^$|\{\{|bakes\./);
       }

@@ -37,7 +37,7 @@ export const bakes = {
     listSeparator: ', ',
     feeding: 'Feed {{seed}} starter with {{flour}} flour and {{water}} water.',
     mix: 'Mix {{flour}} flour and {{water}} water until no dry patches remain.',
-    autolyse: 'Cover and leave it. The dough turns smooth and stretchy on its own.',
+    autolyse: 'Cover and leave it while the flour soaks up the water.',
     addStarterAndSalt: 'Add {{starter}} starter and {{salt}} salt.',
     addStarter: 'Add {{starter}} starter.',
     extras: 'Have ready for the dough: {{extras}}.',
@@ -46,7 +46,6 @@ export const bakes = {
     foldRye: 'Turn the dough over on itself with a wet scraper, without stretching it.',
     checkBeforeShaping: 'Check the dough and shape if it has risen about {{rise}}.',
     shape: {
-      method: 'Form it as the method says.',
       boule: 'Form a tight round and set it seam up in a floured banneton.',
       batard: 'Roll a firm oval and set it seam up in a floured banneton.',
       pumpkin: 'Form a tight round, rest it in a floured banneton and have string ready.',
@@ -59,14 +58,13 @@ export const bakes = {
       fougasse: 'Flatten on a lined tray, cut the slits and pull them open.',
       rolls: 'Divide evenly, roll each piece tight and space them on a lined tray.',
       ring: 'Form rings with a wide hole and lay them on a lined tray.',
-      braid: 'Divide into even strands, braid loosely and lay on a lined tray.',
+      braid: 'Divide into even strands, plait loosely and lay on a lined tray.',
     },
     proof: 'Keep it covered. It’s ready when a poke springs back slowly.',
     proofTotal: 'With the preheat, it proofs for {{duration}} in all.',
     moveToFridge: 'Cover the dough and move it to the fridge.',
     retard: 'Flavour builds in the cold. Expect very little rise.',
     preheat: {
-      method: 'Heat the oven to {{temperature}} with your pot or stone inside, if you use one.',
       pot: 'Heat the oven to {{temperature}} with a Dutch oven inside.',
       stone: 'Heat the oven to {{temperature}} with a stone and a steam tray inside.',
       tin: 'Heat the oven to {{temperature}} with a rack low down.',
@@ -75,15 +73,13 @@ export const bakes = {
     },
     keepCold: 'Leave the dough in the fridge.',
     load: {
-      method: 'Load the dough as the method says and bake at {{temperature}}.',
       pot: 'Turn the dough into the hot pot, score it and bake covered at {{temperature}}.',
-      stone: 'Slide the dough onto the stone, add steam and bake at {{temperature}}.',
+      stone: 'Score if needed, slide onto the stone, add steam and bake at {{temperature}}.',
       tin: 'Put the tin in the oven and bake at {{temperature}}.',
       pan: 'Add any toppings and bake at {{temperature}}.',
       tray: 'Add any glaze or topping and bake on the tray at {{temperature}}.',
     },
     bake: {
-      method: 'Look for a firm, well-browned crust.',
       pot: 'Take the lid off halfway and look for a deep brown crust.',
       stone: 'Let the steam out halfway and look for a crisp, well-browned crust.',
       tin: 'Look for a browned top and sides that pull away from the tin.',
@@ -91,6 +87,22 @@ export const bakes = {
       tray: 'Turn the tray halfway and look for an even colour.',
     },
     finish: 'Take the bread out and let it cool on a rack before you cut it.',
+    withMethod: {
+      mix: 'Weigh {{flour}} flour and {{water}} water, and start the dough as the method says.',
+      additions: 'Check the method for anything else that goes in now.',
+      bulk: 'At {{temperature}}, about {{rise}} rise is usual, but go by the method’s signs.',
+      fold: 'Unless the method says otherwise, stretch each side over the middle with wet hands, then cover.',
+      foldRye:
+        'Unless the method says otherwise, turn the dough over with a wet scraper, without stretching it.',
+      shape:
+        'Check the dough: about {{rise}} rise is usual. If it’s ready, shape it as the method says.',
+      proof: 'Let it proof as the method says.',
+      preheat:
+        'Heat the oven to {{temperature}}, with any pot, stone or tray that the method needs hot.',
+      load: 'Load the dough as the method says, with the oven at {{temperature}}.',
+      bake: 'Follow the method for any lid, steam or change of heat, and for what to look for.',
+      finish: 'Take the bread out and, unless the method says otherwise, cool it on a rack.',
+    },
   },
   status: {
     planned: 'Planned',
