@@ -1,7 +1,7 @@
 import { buildBake, buildFinishedBake, getSaturdayAt } from '@test/fixtures/bakes';
 import { createTestDatabase } from '@test/testDatabase';
 
-import { findBake, findLatestBake, listRunningBakes, saveBake } from './bakeRepository';
+import { findBake, findLastAddedBake, listRunningBakes, saveBake } from './bakeRepository';
 
 it('reads back a saved bake', () => {
   const database = createTestDatabase();
@@ -44,11 +44,19 @@ it('lists the new content of a running bake that has changed', () => {
   expect(listRunningBakes(database)[0].roomTempC).toBe(27);
 });
 
-it('finds the bake with the latest start', () => {
+it('finds the last added bake although another starts later', () => {
   const database = createTestDatabase();
   saveBake(database, buildBake({ id: 'evening', startAt: getSaturdayAt('18:00') }));
   saveBake(database, buildBake({ id: 'morning', startAt: getSaturdayAt('08:00') }));
-  expect(findLatestBake(database)?.id).toBe('evening');
+  expect(findLastAddedBake(database)?.id).toBe('morning');
+});
+
+it('finds the last added bake although another was changed since', () => {
+  const database = createTestDatabase();
+  saveBake(database, buildBake({ id: 'first' }));
+  saveBake(database, buildBake({ id: 'second' }));
+  saveBake(database, buildBake({ id: 'first', roomTempC: 27 }));
+  expect(findLastAddedBake(database)?.id).toBe('second');
 });
 
 it('rejects an invalid bake and keeps the stored one', () => {

@@ -1,4 +1,4 @@
-import { asc, desc, eq, inArray } from 'drizzle-orm';
+import { asc, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { bakeSchema, type Bake } from '@/domain/bakes/bake';
 import type { Database } from '@/services/database';
@@ -35,9 +35,14 @@ export function listRunningBakes(database: Database): Bake[] {
   return [...runningBakesByRowJson.values()];
 }
 
-/** The bake with the latest start, of any status. */
-export function findLatestBake(database: Database): Bake | null {
-  const [row] = database.orm.select().from(bakes).orderBy(desc(bakes.startAt)).limit(1).all();
+/** The bake that was added last, whatever its start time and status. */
+export function findLastAddedBake(database: Database): Bake | null {
+  const [row] = database.orm
+    .select()
+    .from(bakes)
+    .orderBy(desc(sql`rowid`))
+    .limit(1)
+    .all();
   return row ? bakeSchema.parse(row) : null;
 }
 

@@ -1,5 +1,5 @@
 import { findBakeLog } from '@/db/bakeLogRepository';
-import { findBake, findLatestBake } from '@/db/bakeRepository';
+import { findBake, findLastAddedBake } from '@/db/bakeRepository';
 import { listRecentFeedings } from '@/db/feedingRepository';
 import { findRecipe } from '@/db/recipeRepository';
 import type { Bake } from '@/domain/bakes/bake';
@@ -60,13 +60,13 @@ function chooseStarterId(
   return preferredIds.find((id) => id && starterIds.includes(id)) ?? starterIds[0] ?? null;
 }
 
-/** The kitchen's values come from the repeated bake, or else from the latest one. */
+/** The kitchen's values come from the repeated bake, or else from the one planned last. */
 export function loadPlanDefaults(database: Database, params: PlanParams): PlanDefaults {
   const { language } = getLocalization();
   const recipe = params.recipeId ? findRecipe(database, language, params.recipeId) : null;
   const bakeLog = params.bakeLogId ? findBakeLog(database, params.bakeLogId) : null;
   const repeatedBake = bakeLog?.bakeId ? findBake(database, bakeLog.bakeId) : null;
-  const previousBake = repeatedBake ?? findLatestBake(database);
+  const previousBake = repeatedBake ?? findLastAddedBake(database);
 
   const chosenValues = recipe ? createRecipeValues(recipe, recipe.id) : createPlainLoafValues();
   const recipeValues = bakeLog ? createRepeatValues(bakeLog, repeatedBake) : chosenValues;
