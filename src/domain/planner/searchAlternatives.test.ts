@@ -77,6 +77,45 @@ describe('searchAlternatives', () => {
   });
 });
 
+describe('searchAlternatives with a start that has passed', () => {
+  const listKeptStarts = (request) =>
+    searchAlternatives(request).filter(({ startAt }) => startAt === request.anchorAt);
+  const eveningStart = { input: { roomTempC: 21 }, anchorAt: getSaturdayAt('19:30') };
+
+  test('changes only the retard of a dough that is already mixed', () => {
+    const request = buildPlanRequest({ input: { retardHours: 10 }, now: getSaturdayAt('15:00') });
+    expect(searchAlternatives(request)[0]).toMatchObject({
+      startAt: getSaturdayAt('13:10'),
+      starterPct: 20,
+      retardHours: 11.5,
+    });
+  });
+
+  test('offers less starter before bulk starts', () => {
+    const request = buildPlanRequest({ ...eveningStart, now: getSaturdayAt('19:32') });
+    expect(listKeptStarts(request)).toMatchObject([{ starterPct: 5, retardHours: 11.5 }]);
+  });
+
+  test('offers no other starter once bulk has started', () => {
+    const request = buildPlanRequest({ ...eveningStart, now: getSaturdayAt('21:00') });
+    expect(listKeptStarts(request)).toEqual([]);
+  });
+
+  test('ignores the tasks that are over', () => {
+    const request = buildPlanRequest({
+      input: { retardHours: 14 },
+      anchorAt: getSaturdayAt('05:00'),
+      now: getSaturdayAt('12:00'),
+    });
+    expect(listKeptStarts(request)).toMatchObject([{ starterPct: 20, retardHours: 10 }]);
+  });
+
+  test('moves no preheat into the past', () => {
+    const request = buildPlanRequest({ input: { retardHours: 10 }, now: getSundayAt('05:20') });
+    expect(listKeptStarts(request)).toMatchObject([{ retardHours: 11.5 }]);
+  });
+});
+
 describe('findFasterPlan', () => {
   const buildFinishRequest = (anchorAt, now) =>
     buildPlanRequest({ scheduleAnchor: 'finish', anchorAt, now });

@@ -64,9 +64,18 @@ function createGrid({ input, scheduleAnchor }: PlanRequest): Grid {
   };
 }
 
-/** `tasks` are relative to a start at 0, and `periods` are ordered by `startAt`. */
-function hasConflict(tasks: TimeRange[], startAt: number, periods: TimeRange[]): boolean {
+/**
+ * `tasks` are relative to a start at 0, and `periods` are ordered by `startAt`. A task that has
+ * ended by `now` is not a conflict.
+ */
+function hasConflict(
+  tasks: TimeRange[],
+  startAt: number,
+  periods: TimeRange[],
+  now: number,
+): boolean {
   for (const task of tasks) {
+    if (startAt + task.endAt <= now) continue;
     for (const period of periods) {
       if (period.startAt >= startAt + task.endAt) break;
       if (period.endAt > startAt + task.startAt) return true;
@@ -92,8 +101,20 @@ function listUsableOffsets(request: PlanRequest, grid: Grid, periods: TimeRange[
     ANCHORED_TASK_KINDS[request.scheduleAnchor].includes(kind),
   );
   return grid.anchorOffsetsMs.filter(
-    (offsetMs) => !hasConflict(anchoredTasks, startAt + offsetMs, periods),
+    (offsetMs) => !hasConflict(anchoredTasks, startAt + offsetMs, periods, request.now),
   );
+}
+
+/**
+ * True when a plan with `starterPct` and `tasks` can keep the baker's own start although that has
+ * passed. The starter is fixed once bulk has started, and the preheat must still lie ahead.
+ */
+function canKeepPastStart(request: PlanRequest, starterPct: number, tasks: Task[]): boolean {
+  const { input, scheduleAnchor, anchorAt, now } = request;
+  const hasStarted = (kind: Task['kind']): boolean =>
+    tasks.some((task) => task.kind === kind && anchorAt + task.startAt < now);
+  if (scheduleAnchor === 'finish' || hasStarted('preheat')) return false;
+  return starterPct === input.starterPct || !hasStarted('bulk');
 }
 
 /**
@@ -130,7 +151,10 @@ function findBestPlan(request: PlanRequest, grid: Grid): Alternative | null {
       for (const offsetMs of offsetsMs) {
         if (bestPlan && Math.abs(offsetMs) > Math.abs(bestPlan.anchorAt - anchorAt)) break;
         const startAt = range.startAt + offsetMs;
-        if (startAt < earliestStartAt || hasConflict(tasks, startAt, periods)) continue;
+        const isStartPossible =
+          startAt >= earliestStartAt ||
+          (offsetMs === 0 && canKeepPastStart(request, starterPct, tasks));
+        if (!isStartPossible || hasConflict(tasks, startAt, periods, request.now)) continue;
         const times = { startAt, endAt: range.endAt + offsetMs, anchorAt: anchorAt + offsetMs };
         const plan = { ...times, starterPct, retardHours, proofMinutes: input.proofMinutes };
         if (!bestPlan || comparePlans(plan, bestPlan) < 0) bestPlan = plan;
@@ -149,8 +173,8 @@ function isSamePlan(left: Alternative, right: Alternative): boolean {
 }
 
 /**
- * Up to three distinct conflict-free plans that do not start in the past: the best overall, the best
- * that keeps the start time and the best that keeps the retard.
+ * Up to three distinct conflict-free plans: the best overall, the best that keeps the start time and
+ * the best that keeps the retard. No plan moves the start into the past.
  */
 export function searchAlternatives(request: PlanRequest): Alternative[] {
   const grid = createGrid(request);
