@@ -8,6 +8,7 @@ it.each([
   ['1,000', 'en', 1000],
   ['1,000.5', 'en-US', 1000.5],
   ['1,000', 'zh-Hans', 1000],
+  ['1,000', 'en-DE', 1000],
   ['1.000', 'de-DE', 1000],
   ['1.000,5', 'de-DE', 1000.5],
   ['0,125', 'en', 0.125],
@@ -22,6 +23,14 @@ it.each([
 ])('parses %j in %s as %d', (text, languageTag, expected) => {
   expect(parseDecimal(text, languageTag)).toBe(expected);
 });
+
+it.each(['en-US', 'en-DE', 'en-ZA', 'en-SE', 'en-CH', 'zh-TW'])(
+  'parses a number as %s formats it',
+  (languageTag) => {
+    const text = new Intl.NumberFormat(languageTag).format(1250.5);
+    expect(parseDecimal(text, languageTag)).toBe(1250.5);
+  },
+);
 
 it.each(['', ' ', 'abc', '12g', '1.2.3', '1,2,3', '1e3', '0x10', 'Infinity', '.', '5 0'])(
   'returns null for %j',
