@@ -1,12 +1,23 @@
 import type { BulkConditions } from '../schedule/bulkDuration';
 import { MINUTE_MS } from '../time';
-import type { Bake } from './bake';
-import { getEffectiveEndAt } from './steps';
+import type { Bake, Step } from './bake';
+import { isTaskStep } from './stepKinds';
+import { getEffectiveEndAt, getEffectiveMinutes, getEffectiveStartAt, isPhase } from './steps';
 
 /** The instant at which the bread leaves, or left, the oven. */
 export function getFinishAt({ steps, startAt }: Pick<Bake, 'steps' | 'startAt'>): number {
   const lastStep = steps.at(-1);
   return lastStep ? getEffectiveEndAt(lastStep) : startAt;
+}
+
+/** The length to display. Dough goes on resting, so a wait that is over lasted until the next phase. */
+export function calculatePhaseMinutes({ steps }: Pick<Bake, 'steps'>, phase: Step): number {
+  const phases = steps.filter(isPhase);
+  const nextPhase = phases[phases.findIndex(({ id }) => id === phase.id) + 1];
+  const isEndedWait = phase.state === 'done' && !isTaskStep(phase.kind);
+  if (!isEndedWait || !nextPhase || nextPhase.state === 'skipped')
+    return getEffectiveMinutes(phase);
+  return getEffectiveMinutes({ ...phase, actualEndAt: getEffectiveStartAt(nextPhase) });
 }
 
 /** From the actual start of bulk to that of shaping. Null until both are known. */

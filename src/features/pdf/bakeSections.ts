@@ -1,6 +1,6 @@
 import type { Bake, Step } from '@/domain/bakes/bake';
-import { getFinishAt } from '@/domain/bakes/bakeTimes';
-import { getEffectiveMinutes, getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
+import { calculatePhaseMinutes, getFinishAt } from '@/domain/bakes/bakeTimes';
+import { getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
 import { calculateIngredientWeights } from '@/domain/recipes/ingredients';
 import { splitMethod, type RecipeContent } from '@/domain/recipes/recipe';
 import { getStepTitle } from '@/features/bakes/stepTitles';
@@ -56,7 +56,7 @@ function renderPhase(localization: Localization, bake: Bake, phase: Step): Html 
       ${folds && html`<div class="detail muted">${folds}</div>`}
     </td>
     <td class="end">
-      ${isSkipped ? t('bakes.timeline.skipped') : formatDuration(getEffectiveMinutes(phase))}
+      ${isSkipped ? t('bakes.timeline.skipped') : formatDuration(calculatePhaseMinutes(bake, phase))}
     </td>
   </tr>`;
 }

@@ -1,8 +1,9 @@
 import { buildBakeLog } from '@test/fixtures/bakeLogs';
-import { buildFinishedBake } from '@test/fixtures/bakes';
+import { buildBake, buildFinishedBake, getSaturdayAt } from '@test/fixtures/bakes';
 import { buildFeeding, buildStarter } from '@test/fixtures/starters';
 import { createTestServices, TEST_NOW } from '@test/testServices';
 
+import { delayRemainingSteps } from '@/domain/bakes/delayBake';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { DAY_MS } from '@/domain/time';
 import { createLocalization } from '@/i18n/localization';
@@ -41,6 +42,12 @@ describe('the PDF of a bake', () => {
     expect(renderBake({}).text).toContain(
       'Sat 14:10 Bulk fermentation Folds at 14:40, 15:10, 15:40, 16:10 5 h',
     );
+  });
+
+  it('gives bulk its real length after shaping was delayed', () => {
+    const bake = delayRemainingSteps(buildBake(), getSaturdayAt('19:12'));
+
+    expect(renderBake({ bake }).text).toContain('16:10 5 h 30 min Sat 19:40 Shape');
   });
 
   it('dates a bake without an entry by its finish', () => {
