@@ -1,5 +1,5 @@
 import { FORMAT_NAMES, FORMAT_VERSION } from './fileFormat';
-import { parseRecord } from './rejection';
+import { parseRecord, rejectEpochSeconds } from './rejection';
 import { recipeContentSchema, recipeSchema, type Recipe } from '../recipes/recipe';
 
 export function serializeRecipeFile(recipe: Recipe): string {
@@ -8,7 +8,8 @@ export function serializeRecipeFile(recipe: Recipe): string {
 }
 
 export function parseRecipeFile(content: Record<string, unknown>): Recipe {
-  return parseRecord(recipeSchema, content.recipe, { kind: 'recipes', index: null });
+  const schema = recipeSchema.superRefine(rejectEpochSeconds);
+  return parseRecord(schema, content.recipe, { kind: 'recipes', index: null });
 }
 
 export type RecipeMatch =

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isInRange } from '../math';
+import { SECOND_MS } from '../time';
 import type { RecordKind } from './records';
 
 /** Identifies a record in a file. `index` is null for a recipe file and for the settings. */
@@ -39,6 +41,20 @@ const nameSchema = z.union([
 export function findRecordName(record: unknown): string | null {
   const name = nameSchema.safeParse(record).data?.trim();
   return name ? [...name].slice(0, MAX_NAME_LENGTH).join('') : null;
+}
+
+/** Epoch seconds of this century. Read as milliseconds, they are valid dates in early 1970. */
+const EPOCH_SECONDS_RANGE = {
+  min: Date.UTC(2000, 0) / SECOND_MS,
+  max: Date.UTC(2100, 0) / SECOND_MS,
+};
+
+export function rejectEpochSeconds(record: object, context: z.RefinementCtx): void {
+  for (const [key, value] of Object.entries(record)) {
+    if (key.endsWith('At') && typeof value === 'number' && isInRange(value, EPOCH_SECONDS_RANGE)) {
+      context.addIssue({ code: 'custom', path: [key] });
+    }
+  }
 }
 
 /** Throws `FileRejectedError` with the first issue of an invalid `value`. */

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { isInRange } from '../math';
 import { timestampSchema } from '../schemas';
 import { settingsSchema, type Settings } from '../settings';
-import { SECOND_MS } from '../time';
 import { FORMAT_NAMES, FORMAT_VERSION } from './fileFormat';
 import { BATCH_SIZE, scaleProgress, splitIntoBatches, type ReportProgress } from './progress';
 import {
@@ -14,7 +12,7 @@ import {
   type Records,
   type RecordTypes,
 } from './records';
-import { FileRejectedError, findRecordName, parseRecord } from './rejection';
+import { FileRejectedError, findRecordName, parseRecord, rejectEpochSeconds } from './rejection';
 
 export interface Snapshot {
   /** Only the settings that the baker changed. */
@@ -58,20 +56,6 @@ function parseSection<Value>(
   const result = schema.safeParse(content[key]);
   if (!result.success) throw new FileRejectedError({ reason: 'invalidSection', key });
   return result.data;
-}
-
-/** Epoch seconds of this century. Read as milliseconds, they are valid dates in early 1970. */
-const EPOCH_SECONDS_RANGE = {
-  min: Date.UTC(2000, 0) / SECOND_MS,
-  max: Date.UTC(2100, 0) / SECOND_MS,
-};
-
-function rejectEpochSeconds(record: object, context: z.RefinementCtx): void {
-  for (const [key, value] of Object.entries(record)) {
-    if (key.endsWith('At') && typeof value === 'number' && isInRange(value, EPOCH_SECONDS_RANGE)) {
-      context.addIssue({ code: 'custom', path: [key] });
-    }
-  }
 }
 
 async function parseRecordsInto<Kind extends RecordKind>(

@@ -151,6 +151,12 @@ describe('a rejection', () => {
     expect(await getMessage(editExport(edit))).toBe(expectedMessage);
   });
 
+  it('covers a recipe file with a time in epoch seconds', async () => {
+    const content = serializeRecipeFile(buildRecipe({ updatedAt: 1_798_880_400 }));
+
+    expect((await getRejection(content)).issue.path).toEqual(['updatedAt']);
+  });
+
   it('gives a limit in the baker’s units and language', async () => {
     const content = serializeRecipeFile(buildRecipe({ title: '黑麦', ovenTempC: 400 }));
 
