@@ -43,7 +43,14 @@ export async function createPreviewPhotoStorage(): Promise<PreviewPhotoStorage> 
 
   async function storePhoto(fileName: string, full: Blob): Promise<void> {
     if (photoStorage.isDiskFull) throw new Error(`No space left to write ${fileName}`);
-    const photo = { full, thumbnail: await encodeBlob(full, PHOTO_LONG_EDGE_PX.thumbnail) };
+    // As on the device, an undecodable file is stored and serves as its own thumbnail.
+    const thumbnail = await encodeBlob(full, PHOTO_LONG_EDGE_PX.thumbnail).catch(
+      (error: unknown) => {
+        console.warn(`Creating the thumbnail of ${fileName} failed`, error);
+        return full;
+      },
+    );
+    const photo = { full, thumbnail };
     await set(KEY_PREFIX + fileName, photo);
     registerPhoto(fileName, photo);
   }
