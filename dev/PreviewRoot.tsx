@@ -1,5 +1,5 @@
+import { AppProviders } from '@/root/AppProviders';
 import { AppRoot } from '@/root/AppRoot';
-import { ServicesProvider } from '@/services/ServicesProvider';
 import { createThemedStyles } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { use, type ReactNode } from 'react';
@@ -13,8 +13,7 @@ import { createPreviewSections } from './menu/previewSections';
 const MIN_WIDTH_WITH_MENU = 760;
 
 /** In a wide window, frames the app as a phone beside the dev menu. A narrow one has the app alone. */
-export function PreviewRoot({ startup }: { startup: Promise<PreviewServices> }): ReactNode {
-  const services = use(startup);
+function PreviewPage({ services }: { services: PreviewServices }): ReactNode {
   const styles = useStyles();
   const hasMenu = useWindowDimensions().width >= MIN_WIDTH_WITH_MENU;
   return (
@@ -23,13 +22,20 @@ export function PreviewRoot({ startup }: { startup: Promise<PreviewServices> }):
         <AppRoot services={services} />
       </View>
       {hasMenu && (
-        <ServicesProvider services={services}>
           <DevMenu sections={createPreviewSections(services)}>
             <NotificationPanel services={services} />
           </DevMenu>
-        </ServicesProvider>
       )}
     </View>
+  );
+}
+
+export function PreviewRoot({ startup }: { startup: Promise<PreviewServices> }): ReactNode {
+  const services = use(startup);
+  return (
+    <AppProviders services={services}>
+      <PreviewPage services={services} />
+    </AppProviders>
   );
 }
 

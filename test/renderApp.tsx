@@ -1,7 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { AppProviders } from '@/root/AppProviders';
 import { startApp, stopApp } from '@/root/startApp';
-import { ServicesProvider } from '@/services/ServicesProvider';
 import { useDialogStore } from '@/ui/overlay/dialog';
 import { useToastStore } from '@/ui/overlay/toast';
 
@@ -21,7 +21,7 @@ export async function renderApp(services = createTestServices(), initialUrl = '/
   startApp(services);
   renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
   await advanceTimers();
   return services;

@@ -2,15 +2,16 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Services } from '@/services/services';
-import { ServicesProvider } from '@/services/ServicesProvider';
+
+import { AppProviders } from './AppProviders';
 
 const routes = require.context('../../app', true, /\.tsx$/);
 
 /** Call `startApp(services)` before rendering it. */
 export function AppRoot({ services }: { services: Services }): ReactNode {
   return (
-    <ServicesProvider services={services}>
+    <AppProviders services={services}>
       <ExpoRoot context={routes} />
-    </ServicesProvider>
+    </AppProviders>
   );
 }

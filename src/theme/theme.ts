@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
 import { useSetting } from '@/state/settingsStore';
@@ -29,11 +30,19 @@ const THEMES = {
   dark: { regular: createTheme(true, 'regular'), large: createTheme(true, 'large') },
 };
 
-export function useTheme(): Theme {
+/** The theme that the settings and the system ask for. The root passes it to `ThemeContext`. */
+export function useSelectedTheme(): Theme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeSetting = useSetting('theme');
   const size = useSetting('largeControlsOn') ? 'large' : 'regular';
   return THEMES[themeSetting === 'system' ? systemScheme : themeSetting][size];
+}
+
+// Every text and control reads the theme, and a context costs them less than three subscriptions.
+export const ThemeContext = createContext(THEMES.light.regular);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /** Returns a hook for styles that depend on the theme. They are built once per theme. */

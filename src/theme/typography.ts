@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { clamp } from '@/domain/math';
+
 /** The keys under which the root layout loads the four font files. */
 export const fonts = {
   title: 'BricolageGrotesque_700Bold',
@@ -33,9 +35,12 @@ const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-/** Text that is large already grows less with the system text size, as in the system's own apps. */
+const FONT_SIZE_MULTIPLIER_RANGE = { min: 1.25, max: 2 };
+const SCALED_TITLE_SIZE = TYPE_SCALE.title.fontSize * FONT_SIZE_MULTIPLIER_RANGE.min;
+
+/** Larger text grows less with the system text size, and no smaller variant outgrows a title. */
 export function getMaxFontSizeMultiplier(variant: TextVariant): number {
-  return TYPE_SCALE[variant].fontSize >= 25 ? 1.25 : 2;
+  return clamp(SCALED_TITLE_SIZE / TYPE_SCALE[variant].fontSize, FONT_SIZE_MULTIPLIER_RANGE);
 }
 
 export function getTextStyle(

@@ -48,7 +48,7 @@ export function TouchableCard({
   const { foreground, frame } = TONES[tone];
   return (
     <Touchable
-      shadowOffset={frame === 'featured' ? shadowOffset.featuredCard : 0}
+      shadowOffset={frame === 'featured' ? shadowOffset.featuredCard : undefined}
       style={[useCardStyle(tone), style]}
       {...props}
     >

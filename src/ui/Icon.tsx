@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -21,10 +21,10 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: GlyphComponent, size = 20, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: GlyphComponent, size = 20, color }: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <GlyphComponent size={size} color={useForegroundColor(color)} strokeWidth={2.2} />
     </View>
   );
-}
+});

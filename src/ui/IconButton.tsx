@@ -21,7 +21,7 @@ export function IconButton({
   const isHighlighted = variant === 'highlight';
   return (
     <Touchable
-      shadowOffset={isHighlighted ? shadowOffset.button : 0}
+      shadowOffset={isHighlighted ? shadowOffset.button : undefined}
       style={[styles.button, styles[variant], style]}
       {...props}
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -22,9 +22,9 @@ const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:g|oz|d|h|min|s|[ap]m)\b|[°克盎天小
 const INSIDE_CHINESE_UNIT = /(?<=\u00a0[盎小分])(?=[司时時钟鐘])/g;
 
 /** Keeps a number on the same line as its whole unit, with a no-break space and a word joiner. */
-function joinUnits(children: ReactNode): ReactNode {
-  if (typeof children !== 'string') return children;
-  return children.replace(SPACE_BEFORE_UNIT, '\u00a0').replace(INSIDE_CHINESE_UNIT, '\u2060');
+function joinUnits(child: ReactNode): ReactNode {
+  if (typeof child !== 'string') return child;
+  return child.replace(SPACE_BEFORE_UNIT, '\u00a0').replace(INSIDE_CHINESE_UNIT, '\u2060');
 }
 
 export function useTextStyle(variant: TextVariant, color?: ColorName, isBold = false): TextStyle {
@@ -32,7 +32,7 @@ export function useTextStyle(variant: TextVariant, color?: ColorName, isBold = f
   return { ...getTextStyle(variant, { isBold, isChinese }), color: useForegroundColor(color) };
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   isBold,
@@ -48,7 +48,7 @@ export function Text({
       style={[textStyle, { flexShrink: 1, textAlign: align }, style]}
       {...props}
     >
-      {joinUnits(children)}
+      {Array.isArray(children) ? children.map(joinUnits) : joinUnits(children)}
     </NativeText>
   );
-}
+});

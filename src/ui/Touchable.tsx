@@ -22,7 +22,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   role?: Role;
   onPress: () => void;
   haptic?: HapticKind;
-  /** Draws an offset shadow that the control moves into while it is pressed. */
+  /** Animates the press, which moves the control into a shadow at this offset. 0 draws no shadow. */
   shadowOffset?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -36,7 +36,7 @@ export function Touchable({
   onPressIn,
   onPressOut,
   haptic = 'press',
-  shadowOffset = 0,
+  shadowOffset,
   disabled,
   style,
   ...props
@@ -46,13 +46,15 @@ export function Touchable({
   const isMotionReduced = useReducedMotion();
   const [isPressed, setIsPressed] = useState(false);
 
-  const hasShadow = shadowOffset > 0 && !isDark && !disabled;
-  const isDisplaced = isPressed && hasShadow && !isMotionReduced;
-  const displacement = isDisplaced ? shadowOffset : 0;
-  const pressOpacity = isPressed && !isDisplaced ? 0.7 : 1;
+  // An animated component renders several times slower, so a control that only dims is a plain one.
+  const isAnimated = shadowOffset !== undefined;
+  const Control = isAnimated ? AnimatedPressable : Pressable;
+  const visibleOffset = isAnimated && !isDark && !disabled ? shadowOffset : 0;
+  const displacement = isPressed && !isMotionReduced ? visibleOffset : 0;
+  const pressOpacity = isPressed && displacement === 0 ? 0.7 : 1;
 
   return (
-    <AnimatedPressable
+    <Control
       role={role}
       aria-label={label}
       disabled={disabled}
@@ -70,9 +72,9 @@ export function Touchable({
       }}
       style={[
         style,
-        hasShadow && getShadowStyle(shadowOffset - displacement),
-        {
-          opacity: disabled ? 0.4 : pressOpacity,
+        { opacity: disabled ? 0.4 : pressOpacity },
+        visibleOffset > 0 && getShadowStyle(visibleOffset - displacement),
+        isAnimated && {
           transform: [{ translateX: displacement }, { translateY: displacement }],
           transitionProperty: ['opacity', 'transform', 'boxShadow'],
           transitionDuration: PRESS_DURATION_MS,

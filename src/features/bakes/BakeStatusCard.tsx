@@ -12,6 +12,7 @@ import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { runChangeTime } from './bakeCommands';
 import { FocusIllustration } from './FocusIllustration';
@@ -35,6 +36,7 @@ function ChangeTimeButton({ bake }: { bake: Bake }): ReactNode {
 /** Heads a running bake. */
 export function BakeStatusCard({ focus }: { focus: BakeFocus }): ReactNode {
   const localization = useLocalization();
+  const isNarrow = useIsNarrow();
   const { bake } = focus;
   const isPlanned = bake.status === 'planned';
   const hasButton = isPlanned || canCheckDough(focus);
@@ -45,13 +47,12 @@ export function BakeStatusCard({ focus }: { focus: BakeFocus }): ReactNode {
           <Text variant="label">{getFocusTitle(localization, focus)}</Text>
           <FocusTimer focus={focus} size="medium" />
         </Column>
-        {hasButton ? (
+        {hasButton && (
           <Column style={styles.button}>
             {isPlanned ? <ChangeTimeButton bake={bake} /> : <CheckDoughButton bakeId={bake.id} />}
           </Column>
-        ) : (
-          <FocusIllustration focus={focus} size={76} />
         )}
+        {!hasButton && !isNarrow && <FocusIllustration focus={focus} size={76} />}
       </Row>
       <PhaseProgress focus={focus} />
     </Card>

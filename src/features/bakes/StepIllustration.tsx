@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { StepKind } from '@/domain/bakes/bake';
@@ -144,6 +144,6 @@ const DRAWINGS: Record<StepKind, ReactNode> = {
   ),
 };
 
-export function StepIllustration({ kind, size }: { kind: StepKind; size: number }): ReactNode {
+export const StepIllustration = memo(function StepIllustration({ kind, size }: { kind: StepKind; size: number }): ReactNode {
   return <Illustration size={size}>{DRAWINGS[kind]}</Illustration>;
-}
+});

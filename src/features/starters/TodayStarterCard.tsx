@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
@@ -33,8 +33,8 @@ function StarterInvitation(): ReactNode {
 }
 
 /** One card for each starter that can be fed, or an invitation when there is none. */
-export function TodayStarterCard(): ReactNode {
+export const TodayStarterCard = memo(function TodayStarterCard(): ReactNode {
   const entries = useStarterEntries().filter(({ access }) => access === 'writable');
   if (entries.length === 0) return <StarterInvitation />;
   return entries.map((entry) => <StarterCard key={entry.starter.id} {...entry} />);
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { Illustration, INK_LINE } from './Illustration';
@@ -68,7 +68,7 @@ interface JarIllustrationProps {
   isAnimated?: boolean;
 }
 
-export function JarIllustration({
+export const JarIllustration = memo(function JarIllustration({
   phase,
   size,
   isAnimated = false,
@@ -101,4 +101,4 @@ export function JarIllustration({
       <JarFace phase={phase} eyeY={eyeY} />
     </Illustration>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/i18n/localization';
@@ -14,7 +14,7 @@ export const TIME_TEXT_PROPS = {
 const SAMPLE_HOURS = [10, 22];
 
 /** Invisible. Reports the width of the widest time in the baker's locale and text size. */
-export function TimeColumnSizer({ onWidth }: { onWidth: (width: number) => void }): ReactNode {
+export const TimeColumnSizer = memo(function TimeColumnSizer({ onWidth }: { onWidth: (width: number) => void }): ReactNode {
   const { formatTime } = useLocalization();
   return (
     <Text
@@ -27,7 +27,7 @@ export function TimeColumnSizer({ onWidth }: { onWidth: (width: number) => void 
       {SAMPLE_HOURS.map((hour) => formatTime(new Date(0).setHours(hour))).join('\n')}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sample: { position: 'absolute', opacity: 0, pointerEvents: 'none' },

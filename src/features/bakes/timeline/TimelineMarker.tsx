@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { Step } from '@/domain/bakes/bake';
@@ -15,7 +15,7 @@ const TRANSITION_DURATION_MS = 300;
 /** `due` is a current step with a task to do. `goal` is a finish that has yet to come. */
 export type MarkerState = Step['state'] | 'due' | 'goal';
 
-export function TimelineMarker({ state }: { state: MarkerState }): ReactNode {
+export const TimelineMarker = memo(function TimelineMarker({ state }: { state: MarkerState }): ReactNode {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (
@@ -30,7 +30,7 @@ export function TimelineMarker({ state }: { state: MarkerState }): ReactNode {
       {state === 'skipped' && <Icon icon={Minus} size={13} color="textMuted" />}
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   marker: {
