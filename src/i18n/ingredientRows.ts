@@ -23,7 +23,8 @@ export function listIngredientRows(t: TFunction, recipe: RecipeContent): Ingredi
     { name: t('common.formula.salt'), pct: recipe.saltPct, grams: weights.saltG },
     ...weights.extras.map(({ placement, ...extra }) => ({
       ...extra,
-      note: placement === 'topping' ? t('common.formula.topping') : undefined,
+      // The 'topping' placement also covers fillings and the fat for a tin.
+      note: placement === 'topping' ? t('common.formula.notInDough') : undefined,
     })),
   ];
 }

@@ -30,7 +30,7 @@ describe('listNextSteps', () => {
     ['perfect', { stage: 'proof' }, 'bake within the next 15 minutes'],
     ['over', { stage: 'proof' }, 'Bake as soon as the oven is hot'],
     ['under', { ...RETARD, progressRatio: 0.2 }, 'Leave it in the fridge'],
-    ['under', { ...RETARD, progressRatio: 1, pokeResponse: 'fast' }, '60 minutes on the counter'],
+    ['under', { ...RETARD, progressRatio: 1, pokeResponse: 'fast' }, '60 minutes on the worktop'],
     ['perfect', RETARD, 'bake straight from the fridge'],
     ['over', RETARD, 'Start the oven now'],
     ['perfect', {}, 'shape it, or bake it if it’s already shaped'],

@@ -40,7 +40,7 @@ export const en = {
       `The rise is short of the usual ${risePct}%. If the dough doesn’t wobble when you shake the bowl, give it longer.`,
     shapeSoon: (minutes: number): string =>
       `Shape within the next ${minutes} minutes, gently, to keep the gas in.`,
-    shapeNow: 'Shape now, with a light touch and a well-floured bench.',
+    shapeNow: 'Shape now, with a light touch and a well-floured worktop.',
     shortenProof: 'Put it in the fridge straight after shaping, or cut a room proof to 30 minutes.',
     rescue: 'If it won’t hold a shape, bake it in a tin or as focaccia.',
     divideBatch: 'A batch this big cools slowly, so space the loaves apart in the fridge.',
@@ -63,9 +63,9 @@ export const en = {
     keepChilling:
       'Leave it in the fridge. This early in the cold retard, it isn’t meant to be ready.',
     warmUpLater: (minutes: number): string =>
-      `If it still looks tight at baking time, give it ${minutes} minutes on the counter first.`,
+      `If it still looks tight at baking time, give it ${minutes} minutes on the worktop first.`,
     warmUpNow: (minutes: number): string =>
-      `Cold dough barely rises, so take it out and give it ${minutes} minutes on the counter, covered, before baking.`,
+      `Cold dough barely rises, so take it out and give it ${minutes} minutes on the worktop, covered, before baking.`,
     signs: 'Cold dough feels firm even when it’s ready. Look for a slightly puffed loaf.',
     bakeFromCold: 'Preheat for 45 minutes, then score and bake straight from the fridge.',
     canWait: 'No rush: it will keep in the fridge for a few more hours, and turn a little tangier.',

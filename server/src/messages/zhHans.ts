@@ -16,7 +16,7 @@ export const zhHans: Messages = {
   surface: {
     smooth: '表面光滑紧绷，没有看到撕裂。',
     textured: '表面略有纹理，表皮仍然完整。',
-    wrinkled: '表面有皱纹或折痕。可能是表皮松弛，也可能是收口或刚折叠过的痕迹。',
+    wrinkled: '表面起皱或有折痕。可能是表皮松弛，也可能是收口或刚折叠过的痕迹。',
     torn: '表面粗糙，有像是撕裂的深色缝隙。籽粒和开裂的手粉看起来也会这样。',
   },
   bubbles: {
@@ -45,8 +45,8 @@ export const zhHans: Messages = {
   proof: {
     wait: (minutes) => `盖好，让最后发酵再进行 ${minutes} 分钟，然后重新检查。`,
     signs: '手指沾粉轻按，凹痕缓慢回弹且留有浅印，就发好了。',
-    slowPokeEarly: '面团较软时，刚开始也可能回弹缓慢。等它看起来也鼓起来再烤。',
-    chillIfPlanned: '如果接下来要冷藏发酵，就改为现在放进冰箱。',
+    slowPokeEarly: '面团较软时，发酵初期也可能回弹缓慢。等它看起来也鼓起来再烤。',
+    chillIfPlanned: '如果接下来要冷藏发酵，现在就放进冰箱，不用再等。',
     bakeSoon: (minutes) => `尽量在 ${minutes} 分钟内入炉。`,
     bakeNow: '烤箱一热好就入炉。',
     chillDuringPreheat: '如果烤箱还没热好，预热期间先把面团放进冰箱冷藏。',

@@ -16,7 +16,7 @@ export const zhHant: Messages = {
   surface: {
     smooth: '表面光滑有張力，沒有看到撕裂。',
     textured: '表面略有紋路，表皮仍然完整。',
-    wrinkled: '表面有皺紋或摺痕。可能是表皮鬆弛，也可能是收口或剛翻麵留下的痕跡。',
+    wrinkled: '表面起皺或有摺痕。可能是表皮鬆弛，也可能是收口或剛翻麵留下的痕跡。',
     torn: '表面粗糙，有像是撕裂的深色縫隙。種籽和裂開的手粉看起來也會這樣。',
   },
   bubbles: {
@@ -46,8 +46,8 @@ export const zhHant: Messages = {
   proof: {
     wait: (minutes) => `蓋好，讓最後發酵再進行 ${minutes} 分鐘，然後重新檢查。`,
     signs: '手指沾粉輕壓，凹痕慢慢回彈並留下淺印，就是發好了。',
-    slowPokeEarly: '麵團比較軟的話，一開始也可能回彈得慢。等它看起來也膨起來再烤。',
-    chillIfPlanned: '如果接下來要冷藏發酵，就改成現在放進冰箱。',
+    slowPokeEarly: '麵團比較軟的話，發酵初期也可能回彈得慢。等它看起來也膨起來再烤。',
+    chillIfPlanned: '如果接下來要冷藏發酵，現在就放進冰箱，不用再等。',
     bakeSoon: (minutes) => `盡量在 ${minutes} 分鐘內進爐。`,
     bakeNow: '烤箱一預熱好就進爐。',
     chillDuringPreheat: '如果烤箱還不夠熱，預熱時先把麵團放進冰箱冷藏。',

@@ -30,7 +30,7 @@ Bread flour: 500 g · 100%
 Water: 375 g · 75%
 Starter: 100 g · 20%
 Salt: 10 g · 2%
-Sesame: 20 g · 4% · On top
+Sesame: 20 g · 4% · Not in the dough
 Total hydration: 77.3%
 
 Timing

@@ -27,7 +27,7 @@ export const legal = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Delete a record in the app, or choose Delete all data in Settings to remove everything from this phone. Files you’ve exported and your phone’s own backups stay where they are. We hold no copy, so back up first if you might want it again.',
+      text: 'Delete a record in the app, or choose Delete all data in Settings to remove all your Ovenward data from this phone. Files you’ve exported and your phone’s own backups stay where they are. We hold no copy, so back up first if you might want it again.',
     },
     subscription: {
       title: 'The Pro subscription',

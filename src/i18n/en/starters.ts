@@ -57,7 +57,7 @@ export const starters = {
     lowRise: {
       title: 'Barely rising',
       message:
-        'Keep it near {{temperature}}, swap in some whole rye or wheat, and wait for the peak before each feeding.',
+        'Keep it near {{temperature}}, swap in some wholemeal or rye flour, and wait for the peak before each feeding.',
     },
     lowScore: {
       title: 'Needs some care',

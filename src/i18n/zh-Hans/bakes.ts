@@ -157,7 +157,7 @@ export const bakes: Translation<'bakes'> = {
     finished: '{{title}}出炉啦！',
     cancelled: '烘焙已取消。',
     undone: '已撤销。',
-    undoFailed: '这次烘焙之后又有变动，无法撤销。',
+    undoFailed: '这次烘焙后来又有变动，无法撤销。',
   },
   timingQuestion: {
     title: '{{title}}是什么时候完成的？',

@@ -66,6 +66,7 @@ export const common: Translation<'common'> = {
     totalHydration: '总含水量',
     totalDough: '面团总重',
     topping: '表面用料',
+    notInDough: '不拌入面团',
     autolyse: '水合',
     folds: '折叠次数',
     proof: '最后发酵',

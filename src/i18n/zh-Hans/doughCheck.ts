@@ -6,7 +6,7 @@ export const doughCheck: Translation<'doughCheck'> = {
   history: '面团检测记录',
   framingAdvice: {
     title: '靠近一点拍',
-    message: '从正上方拍一个面团，居中并几乎占满画面。光线要充足，别让手和工具入镜。',
+    message: '从正上方拍，一次只拍一个面团，居中并尽量占满画面。光线要充足，别让手和工具入镜。',
   },
   riseQuestion: '面团涨了多少？',
   questionHint: '选填，填了判断会准得多。',
@@ -26,7 +26,7 @@ export const doughCheck: Translation<'doughCheck'> = {
   retakeAdvice: {
     tooDark: '照片太暗了。请到窗边或开灯再拍。',
     tooBlurred: '照片有点糊。请拿稳手机，轻点面团对焦。',
-    notDough: '没找到面团。请把它放在正中，再靠近一些。',
+    notDough: '没找到面团，请靠近一些再拍。',
     photoMissing: '这张照片已不在这部手机上，请重新拍一张。',
   },
   retry: '重试',

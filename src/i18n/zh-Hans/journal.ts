@@ -117,8 +117,8 @@ export const journal: Translation<'journal'> = {
   },
   compare: {
     title: '对比',
-    selectTwo: '请选择两次烘焙',
-    selectOne: '再选一次烘焙',
+    selectTwo: '请选择两篇日志',
+    selectOne: '再选一篇',
     selected: '可以对比了',
     whatChanged: '有什么不同',
     same: '相同',

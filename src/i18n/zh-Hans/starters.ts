@@ -50,7 +50,7 @@ export const starters: Translation<'starters'> = {
   warning: {
     feedingOverdue: {
       title: '太久没喂养',
-      message: '倒掉表面的液体，留一勺来喂养。烘焙前先在室温下喂一两次。',
+      message: '倒掉表面的液体，留下一勺继续喂养。烘焙前先在室温下喂一两次。',
     },
     lowRise: {
       title: '几乎不涨',

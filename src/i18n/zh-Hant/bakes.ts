@@ -157,7 +157,7 @@ export const bakes: Translation<'bakes'> = {
     finished: '{{title}}出爐囉！',
     cancelled: '烘焙已取消。',
     undone: '已復原。',
-    undoFailed: '這次烘焙之後又有變動，無法復原。',
+    undoFailed: '這次烘焙後來又有變動，無法復原。',
   },
   timingQuestion: {
     title: '{{title}}是什麼時候完成的？',

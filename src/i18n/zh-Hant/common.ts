@@ -66,6 +66,7 @@ export const common: Translation<'common'> = {
     totalHydration: '總含水量',
     totalDough: '麵團總重',
     topping: '表面用料',
+    notInDough: '不拌入麵團',
     autolyse: '水合',
     folds: '翻麵次數',
     proof: '最後發酵',

@@ -6,7 +6,7 @@ export const doughCheck: Translation<'doughCheck'> = {
   history: '麵團檢測紀錄',
   framingAdvice: {
     title: '靠近一點拍',
-    message: '從正上方拍一個麵團，置中並幾乎佔滿畫面。光線要充足，別讓手和工具入鏡。',
+    message: '從正上方拍，一次只拍一個麵團，置中並盡量填滿畫面。光線要充足，別讓手和工具入鏡。',
   },
   riseQuestion: '麵團長高了多少？',
   questionHint: '選填，填了判斷會準很多。',
@@ -26,7 +26,7 @@ export const doughCheck: Translation<'doughCheck'> = {
   retakeAdvice: {
     tooDark: '照片太暗了。請到窗邊或開燈再拍。',
     tooBlurred: '照片有點模糊。請拿穩手機，點一下麵團對焦。',
-    notDough: '找不到麵團。請把它放在正中間，再靠近一點。',
+    notDough: '找不到麵團，請靠近一點再拍。',
     photoMissing: '這張照片已不在這支手機上，請重新拍一張。',
   },
   retry: '重試',

@@ -117,8 +117,8 @@ export const journal: Translation<'journal'> = {
   },
   compare: {
     title: '比較',
-    selectTwo: '請選擇兩次烘焙',
-    selectOne: '再選一次烘焙',
+    selectTwo: '請選擇兩篇日誌',
+    selectOne: '再選一篇',
     selected: '可以比較了',
     whatChanged: '有什麼不同',
     same: '相同',
