@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { useSheetForm } from '@/ui/form/useSheetForm';
 import { Column } from '@/ui/layout';
 import { showToast } from '@/ui/overlay/toast';
-import { ScrollBody } from '@/ui/screen/ScrollBody';
+import { AnchoredScrollBody } from '@/ui/screen/AnchoredScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -87,8 +87,8 @@ const PlanBody = memo(function PlanBody({
   const { t } = useLocalization();
   const { plan, values, updateValues } = sectionProps;
   const isProofMain = isProofMainField(values);
-  return (
-    <ScrollBody>
+  const header = (
+    <>
       {defaults.isRecipeMissing && values.recipeId === null && (
         <Banner message={t('planner.recipe.missing')} />
       )}
@@ -99,6 +99,10 @@ const PlanBody = memo(function PlanBody({
       <TimeSection {...sectionProps} />
       <OverviewCard plan={plan} />
       <PlanAlternatives {...sectionProps} />
+    </>
+  );
+  return (
+    <AnchoredScrollBody header={header}>
       <MainFields control={control} isProofMain={isProofMain} />
       <DoughNotes plan={plan} values={values} />
       <TimingNotes plan={plan} />
@@ -112,7 +116,7 @@ const PlanBody = memo(function PlanBody({
       <BulkCalibrationCard />
       <StepPreview plan={plan} />
       <IngredientSection control={control} plan={plan} values={values} />
-    </ScrollBody>
+    </AnchoredScrollBody>
   );
 });
 

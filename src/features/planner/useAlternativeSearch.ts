@@ -5,7 +5,7 @@ import { isFinishUnreachable, type PlanRequest } from '@/domain/planner/planRequ
 import type { Plan } from '@/domain/planner/resolvePlan';
 import { suggestPlans, type PlanSuggestions } from '@/domain/planner/suggestPlans';
 
-/** The search waits for a pause in editing: it blocks input, and its result moves the fields. */
+/** The search waits for a pause in editing, because it blocks input. */
 export const SEARCH_DEBOUNCE_MS = 600;
 
 export type SearchResult = PlanSuggestions & { request: PlanRequest };

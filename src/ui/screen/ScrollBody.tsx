@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +18,13 @@ export function useBodyPadding(): ViewStyle {
   };
 }
 
+type ScrollBodyProps = Pick<
+  ComponentProps<typeof KeyboardAwareScrollView>,
+  'ref' | 'onScroll' | 'children'
+>;
+
 /** A screen's scrolling content. It keeps the focused field above the keyboard and the footer. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+export function ScrollBody(props: ScrollBodyProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={useTheme().buttonHeight + FIELD_CLEARANCE}
@@ -27,9 +32,8 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
       keyboardDismissMode="interactive"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, useBodyPadding()]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+      {...props}
+    />
   );
 }
 
