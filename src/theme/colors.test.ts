@@ -45,6 +45,14 @@ describe.each([
     expect(calculateContrast(colors.border, colors[fill])).toBeGreaterThanOrEqual(3);
   });
 
+  it.each(['background', 'surface'])('has a contrast of 3 for a button outline on %s', (fill) => {
+    expect(calculateContrast(colors.controlOutline, colors[fill])).toBeGreaterThanOrEqual(3);
+  });
+
+  it.each(['primary', 'secondary'])('has a contrast of 3 for progress on %s', (fill) => {
+    expect(calculateContrast(colors.progressOnFill, colors[fill])).toBeGreaterThanOrEqual(3);
+  });
+
   it.each(['yellowTile', 'greenTile', 'orangeTile', 'purpleTile'])(
     'has a contrast of 3 for the illustration line on %s',
     (fill) => {

@@ -8,6 +8,8 @@ export const lightColors = {
   text: INK,
   textMuted: '#6A5342',
   outline: INK,
+  /** The line of a button that has the colour of its surroundings. */
+  controlOutline: INK,
   border: '#96806A',
   divider: '#E6D7BF',
   primary: '#C8401B',
@@ -25,6 +27,8 @@ export const lightColors = {
   onHighlight: INK,
   /** An unfilled track on a saturated card. */
   trackOnFill: 'rgba(38, 24, 18, 0.3)',
+  /** The filled part of that track. */
+  progressOnFill: '#FFC650',
   scrim: 'rgba(38, 24, 18, 0.55)',
   tabBar: INK,
   onTabBar: '#C3AE9C',
@@ -50,6 +54,7 @@ export const darkColors: Colors = {
   text: '#F8EEE3',
   textMuted: '#C3AE9C',
   outline: '#43352B',
+  controlOutline: '#85715F',
   border: '#85715F',
   divider: '#3A2D24',
   primary: '#FF8358',
@@ -65,7 +70,8 @@ export const darkColors: Colors = {
   danger: '#FF9088',
   onFill: '#24130B',
   onHighlight: INK,
-  trackOnFill: 'rgba(38, 24, 18, 0.3)',
+  trackOnFill: 'rgba(38, 24, 18, 0.2)',
+  progressOnFill: '#24130B',
   scrim: 'rgba(0, 0, 0, 0.7)',
   tabBar: '#251C16',
   onTabBar: '#C3AE9C',

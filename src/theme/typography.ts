@@ -36,10 +36,13 @@ const TYPE_SCALE = {
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 const FONT_SIZE_MULTIPLIER_RANGE = { min: 1.25, max: 2 };
+// Spaced capitals at twice their size would compete with the title below them.
+const LABEL_MULTIPLIER = 1.5;
 const SCALED_TITLE_SIZE = TYPE_SCALE.title.fontSize * FONT_SIZE_MULTIPLIER_RANGE.min;
 
 /** Larger text grows less with the system text size, and no smaller variant outgrows a title. */
 export function getMaxFontSizeMultiplier(variant: TextVariant): number {
+  if (variant === 'label') return LABEL_MULTIPLIER;
   return clamp(SCALED_TITLE_SIZE / TYPE_SCALE[variant].fontSize, FONT_SIZE_MULTIPLIER_RANGE);
 }
 

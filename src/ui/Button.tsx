@@ -69,6 +69,7 @@ export function Button({
       style={[
         styles.button,
         fill && [styles.outline, { backgroundColor: colors[fill] }],
+        variant === 'outlined' && styles.controlOutline,
         isCompact && styles.compact,
         isLarge && styles.large,
         fills && styles.fill,
@@ -102,6 +103,7 @@ const useStyles = createThemedStyles(({ colors, buttonHeight, touchTarget }) => 
     borderRadius: radius.button,
   },
   outline: { borderWidth: borderWidth.outline, borderColor: colors.outline },
+  controlOutline: { borderColor: colors.controlOutline },
   compact: { minHeight: touchTarget, paddingHorizontal: 14 },
   large: { minHeight: buttonHeight + 24, borderRadius: radius.card },
   fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },

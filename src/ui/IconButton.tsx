@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
     borderWidth: borderWidth.outline,
     borderColor: colors.outline,
   },
-  outlined: { backgroundColor: colors.surface },
+  outlined: { borderColor: colors.controlOutline, backgroundColor: colors.surface },
   highlight: { backgroundColor: colors.highlight },
   plain: { borderWidth: 0 },
 }));

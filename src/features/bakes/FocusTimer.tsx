@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { BakeFocus } from '@/domain/bakes/bakeFocus';
 import { isTaskStep } from '@/domain/bakes/stepKinds';
@@ -65,31 +66,39 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
   const localization = useLocalization();
   const { text, parts, prefix, suffix } = useTimerReading(focus);
   const variants = SIZES[size];
+  const isEnglish = localization.language === 'en';
   // The number font has no Chinese glyphs, and their fallback is not bold.
-  const wordVariant = localization.language === 'en' ? variants.value : 'display';
+  const wordVariant = isEnglish ? variants.value : 'display';
   const caption = isTaskDue(focus)
     ? null
     : getCountdownCaption(localization, focus.bake, focus.event);
-  const label = caption === null ? text : `${text} ${caption}`;
+  const label = (isEnglish ? [text, caption] : [caption, text]).filter(Boolean).join(' ');
+  const unitProps = { variant: variants.unit, maxFontSizeMultiplier: 1 };
   return (
-    <Column accessible role="timer" aria-label={label} gap="none" align={align}>
-      <Row align="baseline" justify={align} wraps style={{ rowGap: 0 }}>
+    <Column
+      accessible
+      role="timer"
+      aria-label={label}
+      gap="none"
+      align={align}
+      // Chinese names the event before the time that remains.
+      style={!isEnglish && styles.captionFirst}
+    >
+      <Row align="baseline" justify={align} wraps style={styles.reading}>
         {parts.length === 0 && <Text variant={wordVariant}>{text}</Text>}
-        {prefix ? <Text variant={variants.unit}>{prefix}</Text> : null}
+        {prefix ? <Text {...unitProps}>{prefix}</Text> : null}
         {parts.map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">
             <Text variant={variants.value} maxFontSizeMultiplier={1}>
               {value}
             </Text>
-            <Text variant={variants.unit} maxFontSizeMultiplier={1}>
-              {unit}
-            </Text>
+            <Text {...unitProps}>{unit}</Text>
           </Row>
         ))}
-        {suffix ? <Text variant={variants.unit}>{suffix}</Text> : null}
+        {suffix ? <Text {...unitProps}>{suffix}</Text> : null}
       </Row>
       {caption !== null && (
-        <Text variant={variants.caption} isBold>
+        <Text variant={variants.caption} isBold maxFontSizeMultiplier={1.5}>
           {caption}
         </Text>
       )}
@@ -110,3 +119,8 @@ export function InlineFocusTimer({ focus }: { focus: BakeFocus }): ReactNode {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  captionFirst: { flexDirection: 'column-reverse' },
+  reading: { rowGap: 0 },
+});

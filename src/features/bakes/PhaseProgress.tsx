@@ -64,5 +64,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.trackOnFill,
   },
-  fill: { height: '100%', backgroundColor: colors.highlight },
+  fill: { height: '100%', backgroundColor: colors.progressOnFill },
 }));

@@ -4,14 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Bake, StarterFeeding, Step } from '@/domain/bakes/bake';
 import { createStartEvent } from '@/domain/bakes/bakeEvents';
-import { getFinishAt } from '@/domain/bakes/bakeTimes';
+import { calculatePhaseMinutes, getFinishAt } from '@/domain/bakes/bakeTimes';
 import { requiresUserAction } from '@/domain/bakes/stepKinds';
-import {
-  findFirstOpenPhase,
-  getEffectiveMinutes,
-  getEffectiveStartAt,
-  isPhase,
-} from '@/domain/bakes/steps';
+import { findFirstOpenPhase, getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
 import { useLocalization, type Localization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
@@ -66,7 +61,7 @@ function createPhaseEntry(
         ? getEventTitle(localization, bake, createStartEvent(phase))
         : getStepTitle(localization, bake, phase),
     state,
-    duration: localization.formatDuration(getEffectiveMinutes(phase)),
+    duration: localization.formatDuration(calculatePhaseMinutes(bake, phase)),
     warning: tasks.map(({ startAt }) => findWarning?.(startAt)).find(Boolean),
     onPress: onPressStep && (() => onPressStep(phase)),
     details: (isCurrent || folds.length > 0) && (

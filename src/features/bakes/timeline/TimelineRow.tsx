@@ -8,6 +8,7 @@ import { Badge } from '@/ui/Badge';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { TIME_TEXT_PROPS } from './TimeColumnSizer';
 import { MARKER_SIZE, TimelineMarker, type MarkerState } from './TimelineMarker';
@@ -49,6 +50,8 @@ export const TimelineRow = memo(function TimelineRow({
 }: TimelineRowProps & TimelineRowLayout): ReactNode {
   const localization = useLocalization();
   const styles = useStyles();
+  // Beside the rail, a narrow screen has room for only two or three words a line.
+  const areDetailsFullWidth = useIsNarrow() && Boolean(details);
   const markerLeft = spacing.sm + timeWidth + spacing.sm;
   const isPast = state === 'done' || state === 'skipped';
   const color = isPast ? 'textMuted' : 'text';
@@ -94,7 +97,8 @@ export const TimelineRow = memo(function TimelineRow({
           styles.rail,
           { left: markerLeft + (MARKER_SIZE - borderWidth.outline) / 2 },
           isFirst && styles.firstRail,
-          isLast && styles.lastRail,
+          (isLast || areDetailsFullWidth) && styles.lastRail,
+          isFirst && areDetailsFullWidth && styles.hiddenRail,
         ]}
       />
       {onPress ? (
@@ -110,7 +114,12 @@ export const TimelineRow = memo(function TimelineRow({
         <Column
           gap="sm"
           align="flex-start"
-          style={[styles.details, { marginLeft: markerLeft + MARKER_SIZE + spacing.sm }]}
+          style={[
+            styles.details,
+            areDetailsFullWidth
+              ? styles.fullWidthDetails
+              : { marginLeft: markerLeft + MARKER_SIZE + spacing.sm },
+          ]}
         >
           {warning ? <Badge tint="warning" label={warning} /> : null}
           {details}
@@ -134,6 +143,7 @@ const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
   },
   firstRail: { top: touchTarget / 2 },
   lastRail: { height: touchTarget / 2 },
+  hiddenRail: { height: 0 },
   summary: {
     minHeight: touchTarget,
     flexDirection: 'row',
@@ -154,4 +164,5 @@ const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
   },
   struck: { textDecorationLine: 'line-through' },
   details: { marginTop: -spacing.xs, paddingRight: spacing.sm, paddingBottom: spacing.md },
+  fullWidthDetails: { marginTop: 0, marginLeft: spacing.md },
 }));

@@ -59,6 +59,7 @@ export function ProgressCard({ latestBakedAt, onCompare }: ProgressCardProps): R
   const earliestBakedAt = useDatabaseQuery([bakeLogs], findEarliestBakedAt);
   const startAt = months[0]?.monthStartAt ?? endAt;
   const hasEarlierMonths = earliestBakedAt !== null && earliestBakedAt < startAt;
+  const hasPages = hasEarlierMonths || pageIndex > 0;
   const trend = calculateCrumbTrend(months);
 
   return (
@@ -81,8 +82,10 @@ export function ProgressCard({ latestBakedAt, onCompare }: ProgressCardProps): R
           <Button label={t('journal.compare.title')} icon={Columns} isCompact onPress={onCompare} />
         )}
       </Row>
-      <CrumbChart months={months} highlightedMonthStartAt={trend?.monthStartAt ?? null} />
-      {(hasEarlierMonths || pageIndex > 0) && (
+      {(trend !== null || hasPages) && (
+        <CrumbChart months={months} highlightedMonthStartAt={trend?.monthStartAt ?? null} />
+      )}
+      {hasPages && (
         <Row justify="space-between">
           <IconButton
             icon={ChevronLeft}
