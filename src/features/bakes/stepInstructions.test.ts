@@ -51,6 +51,14 @@ it('names the extras that go in the dough, and not the toppings', () => {
   expect(getInstruction('bulk', { extras })).toContain('Have ready for the dough: Walnuts 80 g.');
 });
 
+it('separates extras with semicolons, as a name may hold a comma', () => {
+  const extras = [
+    { name: 'Water, for soaking', grams: 60, placement: 'dough' },
+    { name: 'Oats', grams: 30, placement: 'dough' },
+  ];
+  expect(getInstruction('bulk', { extras })).toMatch(/soaking 60\sg; Oats/);
+});
+
 it('drops the opening task of a step that has begun', () => {
   const bake = buildBake({}, getSaturdayAt('15:00'));
   expect(getRemainingInstruction(buildLocalization(), bake, getStep(bake, 'bulk'))).toBe(

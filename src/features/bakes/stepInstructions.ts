@@ -60,7 +60,7 @@ function formatTargetRise({ formatQuantity }: Localization, bake: Bake): string 
 function describeDoughExtras({ t, formatQuantity }: Localization, bake: Bake): string | null {
   const extras = listDoughExtras(bake)
     .map(({ name, grams }) => `${name} ${formatQuantity('weight', grams)}`)
-    .join(t('bakes.instruction.listSeparator'));
+    .join(t('bakes.instruction.extraSeparator'));
   return extras === '' ? null : t('bakes.instruction.extras', { extras });
 }
 

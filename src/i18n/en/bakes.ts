@@ -35,6 +35,7 @@ export const bakes = {
   instruction: {
     sentenceSeparator: ' ',
     listSeparator: ', ',
+    extraSeparator: '; ',
     feeding: 'Feed {{seed}} starter with {{flour}} flour and {{water}} water.',
     mix: 'Mix {{flour}} flour and {{water}} water until no dry patches remain.',
     autolyse: 'Cover and leave it while the flour soaks up the water.',

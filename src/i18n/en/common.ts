@@ -46,7 +46,7 @@ export const common = {
     allPurpose: 'Plain flour',
     wholeWheat: 'Wholemeal flour',
     rye: 'Rye flour',
-    wholeRye: 'Wholemeal rye flour',
+    wholeRye: 'Wholemeal rye',
     spelt: 'Spelt flour',
     semolina: 'Semolina',
     einkorn: 'Einkorn flour',

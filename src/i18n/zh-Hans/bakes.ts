@@ -37,6 +37,7 @@ export const bakes: Translation<'bakes'> = {
   instruction: {
     sentenceSeparator: '',
     listSeparator: '、',
+    extraSeparator: '、',
     feeding: '取 {{seed}}酵种，加入 {{flour}}面粉和 {{water}}水。',
     mix: '将 {{flour}}面粉和 {{water}}水拌至没有干粉。',
     autolyse: '盖好静置，让面粉吸足水分。',

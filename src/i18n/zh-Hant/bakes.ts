@@ -37,6 +37,7 @@ export const bakes: Translation<'bakes'> = {
   instruction: {
     sentenceSeparator: '',
     listSeparator: '、',
+    extraSeparator: '、',
     feeding: '取 {{seed}}酵種，加入 {{flour}}麵粉和 {{water}}水。',
     mix: '把 {{flour}}麵粉和 {{water}}水拌到看不見乾粉。',
     autolyse: '蓋好靜置，讓麵粉吸飽水分。',
