@@ -9,10 +9,10 @@ import { useServices } from '@/services/ServicesProvider';
  * `query` and `parameters` are compared by identity: pass a module-level function, and primitives
  * or constants.
  */
-export function useDatabaseQuery<Parameters extends unknown[], Result>(
+export function useDatabaseQuery<QueryParameters extends unknown[], Result>(
   tables: readonly SQLiteTable[],
-  query: (database: Database, ...parameters: Parameters) => Result,
-  ...parameters: Parameters
+  query: (database: Database, ...parameters: QueryParameters) => Result,
+  ...parameters: QueryParameters
 ): Result {
   const { database } = useServices();
   const revision = useSyncExternalStore(database.subscribe, () => database.getRevision(tables));

@@ -17,7 +17,7 @@ export interface DurationFormatter {
   formatTimeAgo: (timestamp: number, now: number) => string;
 }
 
-function joinParts(parts: DurationPart[]): string {
+export function joinDurationParts(parts: DurationPart[]): string {
   return parts.map(({ value, unit }) => `${value} ${unit}`).join(' ');
 }
 
@@ -31,9 +31,9 @@ export function createDurationFormatter(t: TFunction): DurationFormatter {
     const wholeMinutes = Math.round(minutes);
     const hourPart = { value: Math.floor(wholeMinutes / 60), unit: hour };
     const minutePart = { value: wholeMinutes % 60, unit: minute };
-    if (hourPart.value === 0) return joinParts([minutePart]);
+    if (hourPart.value === 0) return joinDurationParts([minutePart]);
     const hasMinutes = minutePart.value > 0 || options.keepZeroMinutes;
-    return joinParts(hasMinutes ? [hourPart, minutePart] : [hourPart]);
+    return joinDurationParts(hasMinutes ? [hourPart, minutePart] : [hourPart]);
   }
 
   function getCountdownParts(remainingMs: number): DurationPart[] {
@@ -64,7 +64,7 @@ export function createDurationFormatter(t: TFunction): DurationFormatter {
   return {
     formatDuration,
     getCountdownParts,
-    formatCountdown: (remainingMs) => joinParts(getCountdownParts(remainingMs)),
+    formatCountdown: (remainingMs) => joinDurationParts(getCountdownParts(remainingMs)),
     formatTimeAgo,
   };
 }

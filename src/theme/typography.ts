@@ -18,6 +18,7 @@ interface TypeStyle {
 }
 
 const TYPE_SCALE = {
+  displayLarge: { font: 'title', fontSize: 58, lineHeight: 68, letterSpacing: -1.4 },
   display: { font: 'title', fontSize: 36, lineHeight: 42, letterSpacing: -0.7 },
   title: { font: 'title', fontSize: 25, lineHeight: 30, letterSpacing: -0.4 },
   heading: { font: 'title', fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },

@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const isCrowded = useIsNarrow() && options.length > 2;
+  const isCompact = useIsNarrow() && options.length > 2;
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -37,10 +37,10 @@ export function SegmentedControl<Value extends string | number>({
           style={styles.segment}
         >
           <Text
-            variant={isCrowded ? 'caption' : 'body'}
+            variant={isCompact ? 'caption' : 'body'}
             isBold
             align="center"
-            maxFontSizeMultiplier={isCrowded ? 1.3 : 1.2}
+            maxFontSizeMultiplier={isCompact ? 1.3 : 1.2}
             color={index === selectedIndex ? 'onHighlight' : 'textMuted'}
           >
             {option.label}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { showFeedingDialog, showStepDialog } from './StepDialog';
 import { StepTimeline } from './timeline/StepTimeline';
 
-type Section = 'steps' | 'ingredients' | 'method';
+type SectionName = 'steps' | 'ingredients' | 'method';
 
 function BakeIngredients({ bake }: { bake: Bake }): ReactNode {
   const starter = useDatabaseQuery([starters], findStarter, bake.starterId ?? '');
@@ -26,8 +26,8 @@ function BakeIngredients({ bake }: { bake: Bake }): ReactNode {
 export function BakeSections({ bake, now }: { bake: Bake; now: number }): ReactNode {
   const { t } = useLocalization();
   const services = useServices();
-  const [section, setSection] = useState<Section>('steps');
-  const sections: Section[] =
+  const [section, setSection] = useState<SectionName>('steps');
+  const sections: SectionName[] =
     bake.recipe.method === '' ? ['steps', 'ingredients'] : ['steps', 'ingredients', 'method'];
   return (
     <>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { BakeFocus } from '@/domain/bakes/bakeFocus';
 import { isTaskStep } from '@/domain/bakes/stepKinds';
 import { MINUTE_MS } from '@/domain/time';
-import type { DurationPart } from '@/i18n/durationFormatter';
+import { joinDurationParts, type DurationPart } from '@/i18n/durationFormatter';
 import { useLocalization, type Localization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { useClockSelector } from '@/services/useClock';
@@ -35,7 +35,7 @@ function readTimer(localization: Localization, focus: BakeFocus, now: number): T
     status === 'due' && event.type === 'stepStart' && isTaskStep(event.step.kind);
   if (lateMs <= 0 || isTaskUnderWay) return { text: t('bakes.status.now'), parts: [] };
   const parts = getCountdownParts(lateMs).filter(({ value }) => value > 0);
-  const duration = parts.map(({ value, unit }) => `${value} ${unit}`).join(' ');
+  const duration = joinDurationParts(parts);
   const text = t(status === 'overdue' ? 'bakes.status.overdueBy' : 'bakes.status.lateBy', {
     duration,
   });
@@ -51,8 +51,8 @@ function useTimerReading(focus: BakeFocus): TimerReading {
 }
 
 const SIZES = {
-  large: { value: 'numberDisplay', unit: 'heading', caption: 'bodyLarge' },
-  medium: { value: 'numberLarge', unit: 'button', caption: 'body' },
+  large: { value: 'numberDisplay', word: 'displayLarge', unit: 'heading', caption: 'bodyLarge' },
+  medium: { value: 'numberLarge', word: 'display', unit: 'button', caption: 'body' },
 } as const;
 
 interface FocusTimerProps {
@@ -67,8 +67,6 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
   const { text, parts, prefix, suffix } = useTimerReading(focus);
   const variants = SIZES[size];
   const isEnglish = localization.language === 'en';
-  // The number font has no Chinese glyphs, and their fallback is not bold.
-  const wordVariant = isEnglish ? variants.value : 'display';
   const caption = isTaskDue(focus)
     ? null
     : getCountdownCaption(localization, focus.bake, focus.event);
@@ -85,7 +83,11 @@ export function FocusTimer({ focus, size, align = 'flex-start' }: FocusTimerProp
       style={!isEnglish && styles.captionFirst}
     >
       <Row align="baseline" justify={align} wraps style={styles.reading}>
-        {parts.length === 0 && <Text variant={wordVariant}>{text}</Text>}
+        {parts.length === 0 && (
+          <Text variant={variants.word} maxFontSizeMultiplier={1}>
+            {text}
+          </Text>
+        )}
         {prefix ? <Text {...unitProps}>{prefix}</Text> : null}
         {parts.map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">

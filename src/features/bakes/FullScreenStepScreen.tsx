@@ -80,7 +80,7 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
           <Column gap="sm">
             <PhaseProgress focus={focus} />
             {nextEvent !== '' && (
-              <Text variant="bodyLarge" isBold align="center">
+              <Text variant="bodyLarge" isBold align="center" maxFontSizeMultiplier={1.3}>
                 {t('bakes.status.next')} · {nextEvent}
               </Text>
             )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { bakeSchema, ROOM_TEMP_RANGE_C, type Bake } from '@/domain/bakes/bake';
+import { bakeSchema, type Bake } from '@/domain/bakes/bake';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 import { getEffectiveEndAt } from '@/domain/bakes/steps';
 import { updateRoomTemperature } from '@/domain/bakes/updateRoomTemperature';
@@ -9,7 +9,8 @@ import { MINUTE_MS } from '@/domain/time';
 import { getLocalization, useLocalization } from '@/i18n/localization';
 import { useNow } from '@/services/useClock';
 import { Button } from '@/ui/Button';
-import { StepperField, StepperGrid } from '@/ui/form/StepperField';
+import { FormulaField } from '@/ui/form/FormulaField';
+import { StepperGrid } from '@/ui/form/StepperField';
 import { useSchemaForm } from '@/ui/form/useSchemaForm';
 import { Row } from '@/ui/layout';
 import { showDialog } from '@/ui/overlay/dialog';
@@ -37,14 +38,7 @@ function RoomTemperatureDialog({ bake, onSubmit }: RoomTemperatureDialogProps): 
         {t('bakes.temperature.message')}
       </Text>
       <StepperGrid>
-        <StepperField
-          control={control}
-          name="roomTempC"
-          label={t('common.formula.room')}
-          quantity="temperature"
-          range={ROOM_TEMP_RANGE_C}
-          step={1}
-        />
+        <FormulaField control={control} name="roomTempC" />
       </StepperGrid>
       <Row align="stretch" aria-live="polite" wraps>
         {bulk && (

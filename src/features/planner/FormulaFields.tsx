@@ -1,47 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { ROOM_TEMP_RANGE_C } from '@/domain/bakes/bake';
 import type { PlanValues } from '@/domain/planner/planValues';
-import { RECIPE_RANGES } from '@/domain/recipes/recipe';
-import { useLocalization } from '@/i18n/localization';
-import { StepperField, StepperGrid } from '@/ui/form/StepperField';
-
-const FIELDS = {
-  roomTempC: { label: 'room', quantity: 'temperature', step: 1 },
-  flourG: { label: 'flour', quantity: 'weight', step: 50 },
-  hydrationPct: { label: 'hydration', quantity: 'percent', step: 1 },
-  starterPct: { label: 'starter', quantity: 'percent', step: 1 },
-  saltPct: { label: 'salt', quantity: 'percent', step: 0.1 },
-  retardHours: { label: 'retard', quantity: 'hours', step: 1 },
-  autolyseMinutes: { label: 'autolyse', quantity: 'minutes', step: 15 },
-  foldSets: { label: 'folds', quantity: 'count', step: 1 },
-  proofMinutes: { label: 'proof', quantity: 'minutes', step: 15 },
-  bakeMinutes: { label: 'bakeTime', quantity: 'minutes', step: 5 },
-  ovenTempC: { label: 'oven', quantity: 'temperature', step: 5 },
-} as const;
-
-const FIELD_RANGES = { ...RECIPE_RANGES, roomTempC: ROOM_TEMP_RANGE_C };
-
-interface FormulaFieldProps {
-  control: Control<PlanValues>;
-  name: keyof typeof FIELDS;
-}
-
-// Each field subscribes to its own value, so a change to the plan need not render it again.
-const FormulaField = memo(function FormulaField({ control, name }: FormulaFieldProps): ReactNode {
-  const { t } = useLocalization();
-  const { label, ...field } = FIELDS[name];
-  return (
-    <StepperField
-      control={control}
-      name={name}
-      label={t(`common.formula.${label}`)}
-      range={FIELD_RANGES[name]}
-      {...field}
-    />
-  );
-});
+import { FormulaField } from '@/ui/form/FormulaField';
+import { StepperGrid } from '@/ui/form/StepperField';
 
 interface FieldGroupProps {
   control: Control<PlanValues>;
@@ -57,7 +19,11 @@ export function isProofMainField({
   return retardHours === 0 || isProofProposed || baseRecipe.proofMinutes > 0;
 }
 
-export function MainFields({ control, isProofMain }: FieldGroupProps): ReactNode {
+// Each field subscribes to its own value, so a change to the plan need not render the groups again.
+export const MainFields = memo(function MainFields({
+  control,
+  isProofMain,
+}: FieldGroupProps): ReactNode {
   return (
     <StepperGrid>
       <FormulaField control={control} name="roomTempC" />
@@ -69,9 +35,12 @@ export function MainFields({ control, isProofMain }: FieldGroupProps): ReactNode
       {isProofMain && <FormulaField control={control} name="proofMinutes" />}
     </StepperGrid>
   );
-}
+});
 
-export function AdvancedFields({ control, isProofMain }: FieldGroupProps): ReactNode {
+export const AdvancedFields = memo(function AdvancedFields({
+  control,
+  isProofMain,
+}: FieldGroupProps): ReactNode {
   return (
     <StepperGrid>
       <FormulaField control={control} name="autolyseMinutes" />
@@ -81,4 +50,4 @@ export function AdvancedFields({ control, isProofMain }: FieldGroupProps): React
       {!isProofMain && <FormulaField control={control} name="proofMinutes" />}
     </StepperGrid>
   );
-}
+});

@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 
-export function openPlan(params: { recipeId?: string } = {}): void {
-  router.navigate({ pathname: '/plan', params });
+interface OpenPlanParams {
+  recipeId?: string;
+  flourG?: number;
+  starterId?: string;
+  /** The journal entry to bake again. */
+  bakeLogId?: string;
+}
+
+export function openPlan(params: OpenPlanParams = {}): void {
+  router.navigate({ pathname: '/plan', params: { ...params } });
 }
 
 export function openAvailability(): void {

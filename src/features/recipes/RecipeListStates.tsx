@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { Appearance, Recipe } from '@/domain/recipes/recipe';
 import { canCreate } from '@/domain/tier';
+import { runFileAction } from '@/features/backup/export/exportActions';
 import { startImport } from '@/features/backup/startImport';
 import { requestPro } from '@/features/paywall/requestPro';
 import { useLocalization } from '@/i18n/localization';
@@ -28,7 +29,7 @@ function useImportAction(): ButtonProps {
   return {
     label: t('recipes.list.import'),
     icon: FileDown,
-    onPress: () => runAction(() => startImport(services)),
+    onPress: () => runFileAction(() => startImport(services)),
   };
 }
 

@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { isInRange } from '@/domain/math';
 import { scaleRecipe } from '@/domain/recipes/ingredients';
 import { RECIPE_RANGES, recipeContentSchema, type Recipe } from '@/domain/recipes/recipe';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
@@ -22,7 +23,7 @@ import { Section } from '@/ui/Section';
 
 import { MissingRecipeScreen } from './MissingRecipeScreen';
 import { copyRecipe, deleteRecipeWithUndo } from './recipeActions';
-import { openPlan, openRecipeEditor } from './recipeNavigation';
+import { openRecipeEditor } from './recipeNavigation';
 import { MethodSection, TimingSection } from './RecipeSections';
 import { RecipeSummaryCard } from './RecipeSummaryCard';
 import { ScaleControls } from './ScaleControls';
@@ -44,7 +45,9 @@ function RecipeDetail({ recipe, onDelete }: { recipe: Recipe; onDelete: () => vo
   const isCurated = recipe.source === 'curated';
 
   const saveCopy = (): Promise<void> => copyRecipe(services, recipe, copyId);
-  const startBake = handleSubmit(() => openPlan(scaledRecipe));
+  const startBake = handleSubmit(() =>
+    openPlan({ recipeId: recipe.id, flourG: scaledRecipe.flourG }),
+  );
 
   const userMenuItems: MenuItem[] = [
     { title: t('recipes.detail.duplicate'), icon: Copy, onSelect: saveCopy },

@@ -10,7 +10,3 @@ export function openRecipe({ id }: Recipe): void {
 export function openRecipeEditor(recipeId?: string): void {
   router.navigate({ pathname: '/edit-recipe', params: recipeId === undefined ? {} : { recipeId } });
 }
-
-export function openPlan({ id, flourG }: Recipe): void {
-  router.navigate({ pathname: '/plan', params: { recipeId: id, flourG } });
-}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { canRecordPeak } from '@/domain/starters/feedingRules';
 import type { Starter } from '@/domain/starters/starter';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import { useLocalization } from '@/i18n/localization';
 import { spacing } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
@@ -16,7 +17,7 @@ import { FeedingCycleCard } from './FeedingCycleCard';
 import { FeedButton, RecordPeakButton } from './feedings/FeedingButtons';
 import { PhaseGuide } from './PhaseGuide';
 import { ReadinessBadge } from './ReadinessBadge';
-import { openPlanWithStarter, openStarter } from './starterNavigation';
+import { openStarter } from './starterNavigation';
 import { StarterOverview } from './StarterOverview';
 import { formatStarterLabel, formatStarterProfile } from './starterText';
 import { StarterWarnings } from './StarterWarnings';
@@ -55,7 +56,7 @@ export function FeaturedStarter({ starter }: { starter: Starter }): ReactNode {
             <Button
               variant="paper"
               label={localization.t('planner.title')}
-              onPress={() => openPlanWithStarter(starter.id)}
+              onPress={() => openPlan({ starterId: starter.id })}
               fills
             />
           )}

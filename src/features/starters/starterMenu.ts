@@ -7,13 +7,14 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { exportStarterPdf } from '@/features/pdf/exportPdf';
 import type { Localization } from '@/i18n/localization';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import type { Services } from '@/services/services';
 import type { MenuItem } from '@/ui/overlay/prompts';
 
 import { showScoreHelp } from './ScoreBreakdown';
 import type { StarterEntry } from './starterAccess';
 import { archiveStarter, confirmAndDeleteStarter } from './starterActions';
-import { openPlanWithStarter, openStarterForm } from './starterNavigation';
+import { openStarterForm } from './starterNavigation';
 
 export function listStarterMenuItems(
   services: Services,
@@ -30,7 +31,7 @@ export function listStarterMenuItems(
     access !== 'archived' && {
       title: t('starters.manage.planBake'),
       icon: CalendarClock,
-      onSelect: () => openPlanWithStarter(starter.id),
+      onSelect: () => openPlan({ starterId: starter.id }),
     },
     {
       title: t('pdf.export'),

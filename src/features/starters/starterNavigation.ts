@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
+import { getStarterLink } from '@/features/reminders/links';
+
 export function openStarter(starterId: string): void {
-  router.navigate(`/starters/${starterId}`);
+  router.navigate(getStarterLink(starterId));
 }
 
 /** Without `starterId` the form adds a starter. */
@@ -12,8 +14,4 @@ export function openStarterForm(starterId?: string): void {
 /** Without `feedingId` the form logs a new feeding. */
 export function openFeedingForm(params: { starterId: string; feedingId?: string }): void {
   router.navigate({ pathname: '/log-feeding', params });
-}
-
-export function openPlanWithStarter(starterId: string): void {
-  router.navigate({ pathname: '/plan', params: { starterId } });
 }

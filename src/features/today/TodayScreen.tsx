@@ -18,13 +18,13 @@ import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { TabHeader, TabScreen } from '@/ui/screen/TabScreen';
 
 import { RunningBakeCard } from './RunningBakeCard';
-import { useSettledOrder } from './useSettledOrder';
+import { useDebouncedOrder } from './useDebouncedOrder';
 
 export function TodayScreen(): ReactNode {
   const { t, formatDate } = useLocalization();
   const runningBakes = useDatabaseQuery([bakes], listRunningBakes);
   const now = useNowForBakes(runningBakes);
-  const sortedBakes = useSettledOrder(runningBakes, now);
+  const sortedBakes = useDebouncedOrder(runningBakes, now);
   const isEmpty = sortedBakes.length === 0;
   const planAction = { label: t('today.planBake'), onPress: () => openPlan() };
   return (

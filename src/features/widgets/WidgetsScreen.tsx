@@ -3,6 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { updateSettings } from '@/db/settingsRepository';
+import { feedings } from '@/db/tables/feedings';
+import { starters } from '@/db/tables/starters';
+import { storedValues } from '@/db/tables/storedValues';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import { HOUR_MS } from '@/domain/time';
 import { requestPro } from '@/features/paywall/requestPro';
 import { requestReconciliation } from '@/features/reminders/reminderStore';
@@ -36,10 +40,11 @@ function HomeScreenSection({
   examples: WidgetExamples;
   now: number;
 }): ReactNode {
-  const { database, widgets } = useServices();
+  const { widgets } = useServices();
   const localization = useLocalization();
   const { t } = localization;
-  const idleSource = { bakes: [], starter: findWidgetStarter(database) };
+  const starter = useDatabaseQuery([starters, feedings, storedValues], findWidgetStarter);
+  const idleSource = { bakes: [], starter };
   const idleEntry = { at: now, content: getWidgetState(localization, idleSource, now).content };
 
   async function addWidget(): Promise<void> {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Columns from 'lucide-react-native/icons/columns-2';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,6 +14,7 @@ import { RATING_FIELDS, type RatingField } from '@/domain/journal/comparison';
 import { openBake } from '@/features/bakes/bakeNavigation';
 import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
 import { exportBakePdf } from '@/features/pdf/exportPdf';
+import { openPlan } from '@/features/planner/plannerNavigation';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
@@ -163,7 +163,7 @@ export function BakeLogScreen({ bakeLogId }: { bakeLogId: string }): ReactNode {
             variant="primary"
             label={t('journal.detail.bakeAgain')}
             icon={Repeat}
-            onPress={() => router.navigate({ pathname: '/plan', params: { bakeLogId } })}
+            onPress={() => openPlan({ bakeLogId })}
             fills
           />
         </>

@@ -1,35 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import {
-  DEFAULT_RECIPE_CONTENT,
-  extraSchema,
-  RECIPE_RANGES,
-  recipeContentSchema,
-} from '@/domain/recipes/recipe';
+import { DEFAULT_RECIPE_CONTENT, extraSchema, recipeContentSchema } from '@/domain/recipes/recipe';
 import { useLocalization } from '@/i18n/localization';
 import { Banner } from '@/ui/Banner';
-import { StepperField, StepperGrid } from '@/ui/form/StepperField';
+import { FormulaField } from '@/ui/form/FormulaField';
+import { StepperGrid } from '@/ui/form/StepperField';
 import { IngredientList } from '@/ui/IngredientList';
 import { Section } from '@/ui/Section';
 
 import type { RecipeFormProps } from './recipeForm';
-
-const DOUGH_FIELDS = [
-  { name: 'flourG', labelKey: 'flour', quantity: 'weight', step: 50 },
-  { name: 'hydrationPct', labelKey: 'hydration', quantity: 'percent', step: 1 },
-  { name: 'starterPct', labelKey: 'starter', quantity: 'percent', step: 1 },
-  { name: 'saltPct', labelKey: 'salt', quantity: 'percent', step: 0.1 },
-] as const;
-
-const PROCESS_FIELDS = [
-  { name: 'autolyseMinutes', labelKey: 'autolyse', quantity: 'minutes', step: 15 },
-  { name: 'foldSets', labelKey: 'folds', quantity: 'count', step: 1 },
-  { name: 'proofMinutes', labelKey: 'proof', quantity: 'minutes', step: 15 },
-  { name: 'retardHours', labelKey: 'retard', quantity: 'hours', step: 1 },
-  { name: 'bakeMinutes', labelKey: 'bakeTime', quantity: 'minutes', step: 5 },
-  { name: 'ovenTempC', labelKey: 'oven', quantity: 'temperature', step: 5 },
-] as const;
 
 const amountsSchema = recipeContentSchema.pick({
   flourG: true,
@@ -39,38 +19,34 @@ const amountsSchema = recipeContentSchema.pick({
   saltPct: true,
 });
 
-interface StepperSectionProps extends RecipeFormProps {
-  title: string;
-  fields: typeof DOUGH_FIELDS | typeof PROCESS_FIELDS;
-}
-
-function StepperSection({ form, title, fields }: StepperSectionProps): ReactNode {
+export function DoughFields({ form: { control } }: RecipeFormProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <Section title={title}>
+    <Section title={t('recipes.editor.dough')}>
       <StepperGrid>
-        {fields.map(({ labelKey, ...field }) => (
-          <StepperField
-            key={field.name}
-            control={form.control}
-            label={t(`common.formula.${labelKey}`)}
-            range={RECIPE_RANGES[field.name]}
-            {...field}
-          />
-        ))}
+        <FormulaField control={control} name="flourG" />
+        <FormulaField control={control} name="hydrationPct" />
+        <FormulaField control={control} name="starterPct" />
+        <FormulaField control={control} name="saltPct" />
       </StepperGrid>
     </Section>
   );
 }
 
-export function DoughFields({ form }: RecipeFormProps): ReactNode {
+export function ProcessFields({ form: { control } }: RecipeFormProps): ReactNode {
   const { t } = useLocalization();
-  return <StepperSection form={form} title={t('recipes.editor.dough')} fields={DOUGH_FIELDS} />;
-}
-
-export function ProcessFields({ form }: RecipeFormProps): ReactNode {
-  const { t } = useLocalization();
-  return <StepperSection form={form} title={t('recipes.editor.process')} fields={PROCESS_FIELDS} />;
+  return (
+    <Section title={t('recipes.editor.process')}>
+      <StepperGrid>
+        <FormulaField control={control} name="autolyseMinutes" />
+        <FormulaField control={control} name="foldSets" />
+        <FormulaField control={control} name="proofMinutes" />
+        <FormulaField control={control} name="retardHours" />
+        <FormulaField control={control} name="bakeMinutes" />
+        <FormulaField control={control} name="ovenTempC" />
+      </StepperGrid>
+    </Section>
+  );
 }
 
 /** The weights that the form's values give. An incomplete extra is left out. */

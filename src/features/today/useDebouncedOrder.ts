@@ -10,16 +10,16 @@ const REORDER_DELAY_MS = 1500;
  * `REORDER_DELAY_MS`. Otherwise a Delay could swap two cards, and a quick second tap would delay the
  * other bake.
  */
-export function useSettledOrder(storedBakes: readonly Bake[], now: number): Bake[] {
+export function useDebouncedOrder(storedBakes: readonly Bake[], now: number): Bake[] {
   const idsByUrgency = listFocusesByUrgency(storedBakes, now).map(({ bake }) => bake.id);
-  const [settledIds, setSettledIds] = useState(idsByUrgency);
+  const [debouncedIds, setDebouncedIds] = useState(idsByUrgency);
 
   useEffect(() => {
-    if (idsByUrgency.join() === settledIds.join()) return undefined;
-    const timer = setTimeout(() => setSettledIds(idsByUrgency), REORDER_DELAY_MS);
+    if (idsByUrgency.join() === debouncedIds.join()) return undefined;
+    const timer = setTimeout(() => setDebouncedIds(idsByUrgency), REORDER_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [idsByUrgency, settledIds]);
+  }, [idsByUrgency, debouncedIds]);
 
-  const ids = idsByUrgency.every((id) => settledIds.includes(id)) ? settledIds : idsByUrgency;
+  const ids = idsByUrgency.every((id) => debouncedIds.includes(id)) ? debouncedIds : idsByUrgency;
   return ids.flatMap((id) => storedBakes.filter((bake) => bake.id === id));
 }
