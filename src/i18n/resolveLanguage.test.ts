@@ -21,3 +21,10 @@ it.each([
 it('formats English for the region of the system', () => {
   expect(resolveLanguageTag('en', ['de-DE', 'en-GB'])).toBe('en-GB');
 });
+
+it.each([
+  ['zh-Hans', 'zh-Hans-CN'],
+  ['zh-Hant', 'zh-Hant-TW'],
+])('formats %s with a locale that names its script', (language, expectedTag) => {
+  expect(resolveLanguageTag(language, ['en-US'])).toBe(expectedTag);
+});

@@ -18,7 +18,8 @@ export function resolveLanguage(languageTags: readonly string[]): Language {
 
 /** Returns the locale for dates and numbers. English follows the system's region. */
 export function resolveLanguageTag(language: Language, languageTags: readonly string[]): string {
-  if (language === 'zh-Hans') return 'zh-CN';
-  if (language === 'zh-Hant') return 'zh-TW';
+  // Hermes matches only the platform's own locale identifiers, which include the script.
+  if (language === 'zh-Hans') return 'zh-Hans-CN';
+  if (language === 'zh-Hant') return 'zh-Hant-TW';
   return languageTags.find((tag) => /^en-[A-Z]{2}$/.test(tag)) ?? 'en';
 }
