@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
 
+import englishLocale from './assets/locales/en.json';
 import { withBackupRules } from './plugins/withBackupRules';
 import { withoutUnusedPermissions } from './plugins/withoutUnusedPermissions';
 import { withReleaseSettings } from './plugins/withReleaseSettings';
@@ -34,9 +35,19 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // iOS terminates an app at launch when it is built with Xcode 27 and lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'] }],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        // App Review rejects the plugin's generic default texts in Info.plist.
+        cameraPermission: englishLocale.ios.NSCameraUsageDescription,
+        photosPermission: englishLocale.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

@@ -3,19 +3,16 @@ import path from 'node:path';
 
 import {
   AndroidConfig,
-  IOSConfig,
   withDangerousMod,
   withXcodeProject,
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import { addWidgetResource, IOS_TARGET_NAME, type XcodeProject } from './widgetTarget';
 import { widgets as en } from '../src/i18n/en/widgets';
 import { widgets as zhHans } from '../src/i18n/zh-Hans/widgets';
 import { widgets as zhHant } from '../src/i18n/zh-Hant/widgets';
-
-/** expo-widgets fixes this name. */
-export const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 
 const TRANSLATIONS = [
   { language: 'en', androidDirectory: 'values', gallery: en.gallery },
@@ -25,20 +22,10 @@ const TRANSLATIONS = [
 
 const GALLERY_KEYS = ['name', 'home', 'lockScreen'] as const;
 
-/** The part of the `xcode` package's project that this plugin uses. The package has no types. */
-interface XcodeProject {
-  buildPhase: (name: string, targetUuid: string) => string | undefined;
-  addBuildPhase: (files: string[], section: string, name: string, targetUuid: string) => unknown;
-}
-
 /** SwiftUI looks a gallery string up by its English text, in the extension's own bundle. */
 const withIosGalleryText: ConfigPlugin = (config) =>
   withXcodeProject(config, async (iosConfig) => {
     const project = iosConfig.modResults as XcodeProject;
-    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET_NAME);
-    if (!project.buildPhase('Resources', targetUuid)) {
-      project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
-    }
     for (const { language, gallery } of TRANSLATIONS) {
       const groupName = `${IOS_TARGET_NAME}/${language}.lproj`;
       const directory = path.join(iosConfig.modRequest.platformProjectRoot, groupName);
@@ -47,14 +34,7 @@ const withIosGalleryText: ConfigPlugin = (config) =>
       );
       await mkdir(directory, { recursive: true });
       await writeFile(path.join(directory, 'Localizable.strings'), lines.join(''));
-      IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
-      IOSConfig.XcodeUtils.addResourceFileToGroup({
-        project,
-        groupName,
-        targetUuid,
-        filepath: `${language}.lproj/Localizable.strings`,
-        isBuildFile: true,
-      });
+      addWidgetResource(project, groupName, `${language}.lproj/Localizable.strings`);
     }
     return iosConfig;
   });

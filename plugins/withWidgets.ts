@@ -1,7 +1,9 @@
 import { withEntitlementsPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { IOS_TARGET_NAME, withWidgetGalleryText } from './withWidgetGalleryText';
+import { IOS_TARGET_NAME } from './widgetTarget';
+import { withWidgetGalleryText } from './withWidgetGalleryText';
+import { withWidgetPrivacyManifest } from './withWidgetPrivacyManifest';
 import { widgets as text } from '../src/i18n/en/widgets';
 import { HOME_WIDGET_NAME, LOCK_SCREEN_WIDGET_NAME } from '../src/services/widgets';
 
@@ -53,10 +55,11 @@ export const withWidgets: ConfigPlugin = (config) => {
     groupIdentifier: `group.${bundleId}`,
     widgets: IOS_WIDGETS,
   };
-  // Mods run in reverse order, so the first two edit the output of expo-widgets.
+  // Mods run in reverse order, so the first three edit the output of expo-widgets.
   return withPlugins(config, [
     withoutPushEntitlement,
     withWidgetGalleryText,
+    withWidgetPrivacyManifest,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', ANDROID_OPTIONS],
   ]);

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 const INPUT_PATHS = ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins', 'src'];
@@ -56,6 +57,44 @@ function readPlist(file: string) {
 }
 
 describe('the iOS project', () => {
+  /** The paths of the files that a target copies into its bundle, relative to their groups. */
+  function listResourcePaths(targetName: string) {
+    const project = IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
+    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, targetName);
+    return project.pbxResourcesBuildPhaseObj(targetUuid).files.map(({ value }) => {
+      const { fileRef } = project.pbxBuildFileSection()[value];
+      return IOSConfig.XcodeUtils.unquote(project.pbxFileReferenceSection()[fileRef].path);
+    });
+  }
+
+  it('starts React Native from a scene', () => {
+    expect(readPlist('ios/Ovenward/Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+    expect(readOutput('ios/Ovenward/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
+  it('declares the reason for its use of the App Group’s user defaults', () => {
+    expect(readPlist('ios/Ovenward/PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toEqual([
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+      },
+    ]);
+  });
+
+  it.each([
+    ['Ovenward', 'Ovenward/PrivacyInfo.xcprivacy'],
+    ['ExpoWidgetsTarget', '../Ovenward/PrivacyInfo.xcprivacy'],
+  ])('bundles the privacy manifest in the target %s', (targetName, expectedPath) => {
+    expect(listResourcePaths(targetName)).toContain(expectedPath);
+  });
+
+  it.each(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])(
+    'states the purpose in %s',
+    (key) => {
+      expect(readPlist('ios/Ovenward/Info.plist')[key]).toContain('for the journal');
+    },
+  );
+
   it('embeds a widget extension', () => {
     const project = readOutput('ios/Ovenward.xcodeproj/project.pbxproj');
     expect(project).toMatch(/productType = "com.apple.product-type.app-extension"/);

@@ -41,7 +41,7 @@ export function createLiveActivityPublisher(): (
     const staleDate = nextEntry && new Date(nextEntry.at);
     const canStart = AppState.currentState === 'active';
     const isReusable = started?.link === content.link && now - started.at < MAX_REUSE_AGE_MS;
-    // In the background no activity can be replaced, so any is kept. Dismissing a reminder launches
+    // In the background no activity can be replaced, so any is kept. Dismissing a reminder resumes
     // the app there.
     const reusedActivity = activities.find(
       (activity) => !canStart || (isReusable && activity.getId() === started?.id),
