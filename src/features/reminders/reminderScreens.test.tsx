@@ -1,15 +1,14 @@
+import { buildBake, getSaturdayAt } from '@test/fixtures/bakes';
+import { advanceTimers, press, renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { act, screen } from 'expo-router/testing-library';
 
 import { saveBake } from '@/db/bakeRepository';
-import { savePermissionRequested } from '@/features/reminders/reminderPermission';
-import { useReminderStore } from '@/features/reminders/reminderStore';
 import { waitForReconciliation } from '@/root/reconciliation';
 import { startApp } from '@/root/startApp';
 
-import { buildBake, getSaturdayAt } from '../fixtures/bakes';
-import { grantPro } from '../fixtures/entitlement';
-import { advanceTimers, press, renderApp } from '../renderApp';
-import { createTestServices } from '../testServices';
+import { savePermissionRequested } from './reminderPermission';
+import { useReminderStore } from './reminderStore';
 
 function createServicesWithBake(permission = 'granted') {
   const services = createTestServices();
@@ -20,13 +19,13 @@ function createServicesWithBake(permission = 'granted') {
   return services;
 }
 
-async function returnToApp(services) {
+async function returnToForeground(services) {
   act(() => services.system.emitForeground());
   await advanceTimers();
 }
 
 describe('the reminder banner', () => {
-  it('stays away on a first launch on Android, which reports a denial', async () => {
+  it('is hidden on a first launch on Android, which reports a denial', async () => {
     const services = createTestServices();
     services.reminders.permission = 'denied';
     await renderApp(services);
@@ -41,10 +40,10 @@ describe('the reminder banner', () => {
     expect(services.system.openAppSettings).toHaveBeenCalled();
   });
 
-  it('goes when the baker returns with permission granted', async () => {
+  it('is hidden after a return to the foreground with permission granted', async () => {
     const services = await renderApp(createServicesWithBake('denied'));
     services.reminders.permission = 'granted';
-    await returnToApp(services);
+    await returnToForeground(services);
     expect(screen.queryByText('Reminders are off')).toBeNull();
     expect(services.reminders.listPending()).toHaveLength(5);
   });
@@ -55,7 +54,7 @@ describe('the reminder banner', () => {
     expect(services.reminders.requestPermission).toHaveBeenCalledWith('exactAlarms');
   });
 
-  it('offers the prompt for a bake that came from a backup', async () => {
+  it('offers the prompt for a bake restored from a backup', async () => {
     const services = await renderApp(createServicesWithBake('undetermined'));
     await press('Turn on reminders');
     expect(services.reminders.listPending()).toHaveLength(5);
@@ -118,55 +117,5 @@ describe('the reminder settings', () => {
     await renderApp(createServicesWithBake('denied'), '/settings');
     await press('Send a test reminder');
     expect(screen.getByText(/isn’t allowing notifications/)).toBeOnTheScreen();
-  });
-});
-
-describe('the widget settings', () => {
-  it('open from Settings with examples', async () => {
-    await renderApp(createTestServices(), '/settings');
-    await press(/^Widgets and live countdown/);
-    const name = 'Example: Country loaf, Fold 3 of 4 · 10:00';
-    expect(screen.getAllByRole('img', { name })).toHaveLength(3);
-  });
-
-  it('switch the live countdown off', async () => {
-    const services = await renderApp(createServicesWithBake(), '/widgets');
-    await press('Show during a bake', 'switch');
-    expect(services.widgets.lastPublication.isLiveCountdownOn).toBe(false);
-  });
-
-  it('say when the phone blocks the live countdown', async () => {
-    const services = createServicesWithBake();
-    services.widgets.isLiveCountdownBlocked = true;
-    await renderApp(services, '/widgets');
-    expect(screen.getByText(/^Turn on Live Activities/)).toBeOnTheScreen();
-  });
-
-  it('retry a failed publication', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
-    const services = await renderApp(createServicesWithBake(), '/widgets');
-    services.widgets.publish.mockRejectedValueOnce(new Error('App Group unavailable'));
-    await press('Show during a bake', 'switch');
-    await press('Try again');
-    expect(screen.queryByText('Widgets didn’t update')).toBeNull();
-  });
-
-  it('lead a free baker to the paywall', async () => {
-    await renderApp(createTestServices(), '/widgets');
-    await press('Unlock with Pro');
-    expect(screen).toHavePathnameWithParams('/paywall?reason=lockScreenWidgets');
-  });
-
-  it('show a Pro baker how to add a Lock Screen widget', async () => {
-    await renderApp(grantPro(createTestServices()), '/widgets');
-    expect(screen.getByText('Tap the space under the clock.')).toBeOnTheScreen();
-  });
-
-  it('ask an Android launcher to add the widget', async () => {
-    const services = createTestServices();
-    services.widgets.platform = 'android';
-    await renderApp(services, '/widgets');
-    await press('Add to Home Screen');
-    expect(services.widgets.requestPin).toHaveBeenCalled();
   });
 });

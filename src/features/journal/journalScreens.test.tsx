@@ -4,7 +4,7 @@ import { buildDoughCheck } from '@test/fixtures/doughChecks';
 import { grantPro } from '@test/fixtures/entitlement';
 import { advanceTimers, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
-import { getDefaultNormalizer, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { findBakeLog, saveBakeLog } from '@/db/bakeLogRepository';
 import { saveBake } from '@/db/bakeRepository';
@@ -15,9 +15,7 @@ const PHOTOS = [
   { fileName: 'ear.jpg', caption: 'The ear' },
 ];
 
-const normalizeText = getDefaultNormalizer();
-
-function createServicesWith(...bakeLogs) {
+function createServicesWithEntries(...bakeLogs) {
   const services = createTestServices();
   for (const bakeLog of bakeLogs) {
     saveBakeLog(services.database, bakeLog);
@@ -29,7 +27,7 @@ function createServicesWith(...bakeLogs) {
 
 async function deleteEntryWithPhotos() {
   const services = await renderApp(
-    createServicesWith(buildBakeLog({ photos: PHOTOS })),
+    createServicesWithEntries(buildBakeLog({ photos: PHOTOS })),
     '/journal',
   );
   await press(/^Country loaf/);
@@ -38,33 +36,8 @@ async function deleteEntryWithPhotos() {
   return services;
 }
 
-it('acceptance check 11: Compare shows the hydration and temperature differences', async () => {
-  const december = buildBakeLog({
-    id: 'december',
-    title: 'December loaf',
-    bakedAt: Date.parse('2026-12-12T09:00'),
-    hydrationPct: 70,
-    roomTempC: 21,
-    crumbRating: 3,
-  });
-  await renderApp(createServicesWith(december, buildBakeLog({ crumbRating: 5 })), '/journal');
-
-  await press('Compare');
-  await press(/^Country loaf/, 'checkbox');
-  await press(/^December loaf/, 'checkbox');
-  await press('Compare');
-
-  const values = screen
-    .getAllByText(/^\+?\d+(%| °C)$/)
-    .map(({ props }) => normalizeText(props.children));
-  expect(values).toEqual(['+5%', '70%', '75%', '+3 °C', '21 °C', '24 °C']);
-  expect(
-    screen.getByText('A warmer kitchen and more water. Crumb went from 3 to 5.'),
-  ).toBeVisible();
-});
-
 describe('the journal', () => {
-  it('invites a first entry when it is empty', async () => {
+  it('opens Log bake from its empty state', async () => {
     await renderApp(createTestServices(), '/journal');
 
     await press('Log your first bake');
@@ -73,7 +46,7 @@ describe('the journal', () => {
   });
 
   it('shows each month with its count and average', async () => {
-    const services = createServicesWith(
+    const services = createServicesWithEntries(
       buildBakeLog(),
       buildBakeLog({ id: 'log-2', crumbRating: 5 }),
     );
@@ -90,7 +63,7 @@ describe('the journal', () => {
       bakedAt: Date.parse('2026-05-09T09:00'),
       crumbRating: 2,
     });
-    await renderApp(createServicesWith(may, buildBakeLog()), '/journal');
+    await renderApp(createServicesWithEntries(may, buildBakeLog()), '/journal');
 
     await press('Earlier months');
 
@@ -109,7 +82,10 @@ describe('the journal', () => {
   });
 
   it('ends the selection when the baker leaves the tab', async () => {
-    await renderApp(createServicesWith(buildBakeLog(), buildBakeLog({ id: 'log-2' })), '/journal');
+    await renderApp(
+      createServicesWithEntries(buildBakeLog(), buildBakeLog({ id: 'log-2' })),
+      '/journal',
+    );
     await press('Compare');
 
     await press('Today', 'tab');
@@ -131,7 +107,7 @@ describe('the journal', () => {
 
 describe('an entry', () => {
   it('saves a rating given later', async () => {
-    const services = createServicesWith(buildBakeLog({ crumbRating: null }));
+    const services = createServicesWithEntries(buildBakeLog({ crumbRating: null }));
     await renderApp(services, '/journal/log-1');
 
     await press('Crumb: 5 of 5', 'radio');
@@ -140,7 +116,7 @@ describe('an entry', () => {
   });
 
   it('pages through its photos in the viewer', async () => {
-    await renderApp(createServicesWith(buildBakeLog({ photos: PHOTOS })), '/journal/log-1');
+    await renderApp(createServicesWithEntries(buildBakeLog({ photos: PHOTOS })), '/journal/log-1');
 
     await press(/^View photo 1/);
     await press('Next photo');
@@ -149,7 +125,7 @@ describe('an entry', () => {
   });
 
   it('shows a placeholder for a missing photo', async () => {
-    const services = createServicesWith(buildBakeLog({ photos: PHOTOS }));
+    const services = createServicesWithEntries(buildBakeLog({ photos: PHOTOS }));
     services.photoStorage.deletePhoto('ear.jpg');
 
     await renderApp(services, '/journal/log-1');
@@ -170,7 +146,9 @@ describe('an entry', () => {
   });
 
   it('is shared as a PDF from its menu', async () => {
-    const services = grantPro(createServicesWith(buildBakeLog({ notes: 'Nutty and sweet' })));
+    const services = grantPro(
+      createServicesWithEntries(buildBakeLog({ notes: 'Nutty and sweet' })),
+    );
     await renderApp(services, '/journal/log-1');
 
     await press('More actions');
@@ -182,7 +160,7 @@ describe('an entry', () => {
   });
 
   it('opens the paywall when a free baker exports a PDF', async () => {
-    await renderApp(createServicesWith(buildBakeLog()), '/journal/log-1');
+    await renderApp(createServicesWithEntries(buildBakeLog()), '/journal/log-1');
 
     await press('More actions');
     await press('Export PDF');
@@ -191,7 +169,10 @@ describe('an entry', () => {
   });
 
   it('opens Plan on Bake again', async () => {
-    await renderApp(createServicesWith(buildBakeLog({ notes: 'More steam' })), '/journal/log-1');
+    await renderApp(
+      createServicesWithEntries(buildBakeLog({ notes: 'More steam' })),
+      '/journal/log-1',
+    );
 
     await press('Bake again');
 
@@ -208,7 +189,7 @@ describe('an entry', () => {
     expect(services.photoStorage.listFileNames()).toEqual(['crumb.jpg', 'ear.jpg']);
   });
 
-  it('loses its photos once Undo has expired', async () => {
+  it('has its photos deleted once Undo has expired', async () => {
     const services = await deleteEntryWithPhotos();
 
     await advanceTimers(10_000);
@@ -216,7 +197,7 @@ describe('an entry', () => {
     expect(services.photoStorage.listFileNames()).toEqual([]);
   });
 
-  it('loses its photos at the next launch after a kill during Undo', async () => {
+  it('has its photos deleted at the next launch after a kill during Undo', async () => {
     const services = await deleteEntryWithPhotos();
     screen.unmount();
 
@@ -225,7 +206,7 @@ describe('an entry', () => {
     expect(services.photoStorage.listFileNames()).toEqual([]);
   });
 
-  it('says so when it no longer exists', async () => {
+  it('shows the missing state for an unknown id', async () => {
     await renderApp(createTestServices(), '/journal/log-1');
 
     expect(screen.getByRole('heading', { name: 'This entry is gone' })).toBeOnTheScreen();

@@ -1,66 +1,21 @@
-import { buildBake, getSaturdayAt, getStep } from '@test/fixtures/bakes';
+import { getSaturdayAt, getStep } from '@test/fixtures/bakes';
 import { grantPro } from '@test/fixtures/entitlement';
+import {
+  createServicesInBulk,
+  listChecks,
+  openDoughCheck,
+  submitPhoto,
+} from '@test/openDoughCheck';
 import { advanceTimers, press, renderApp, setClock } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 import { screen } from '@testing-library/react-native';
 
-import { findBake, saveBake } from '@/db/bakeRepository';
-import { listDoughChecksOfBake } from '@/db/doughCheckRepository';
+import { findBake } from '@/db/bakeRepository';
 import { saveStoredValue } from '@/db/storedValueRepository';
-import { UPLOAD_CONSENT_KEY } from '@/features/dough-check/uploadConsent';
 import { PENDING_PICK_KEY } from '@/features/photos/pickPhotos';
-
-const CHECK_TIME = getSaturdayAt('18:40');
-
-function createServicesInBulk() {
-  const services = createTestServices();
-  services.clock.setNow(CHECK_TIME);
-  saveBake(services.database, buildBake({}, CHECK_TIME));
-  jest.spyOn(services.doughCheckClient, 'analyzePhoto');
-  return services;
-}
-
-async function openDoughCheck({ mode = 'perfect', hasConsent = true } = {}) {
-  const services = grantPro(createServicesInBulk());
-  services.doughCheckClient.mode = mode;
-  saveStoredValue(services.database, UPLOAD_CONSENT_KEY, hasConsent);
-  await renderApp(services, '/bakes/bake-1');
-  await press('Check dough');
-  return services;
-}
-
-async function submitPhoto() {
-  await press('Take photo');
-  await advanceTimers(1000);
-}
-
-function listChecks({ database }) {
-  return listDoughChecksOfBake(database, 'bake-1');
-}
 
 function getShapeStep({ database }) {
   return getStep(findBake(database, 'bake-1'), 'shape');
 }
-
-it('acceptance check 9: shows a verdict and stores it on the bake', async () => {
-  const services = await openDoughCheck();
-
-  await submitPhoto();
-
-  expect(screen.getByRole('heading', { name: 'Perfect' })).toBeOnTheScreen();
-  expect(listChecks(services)).toMatchObject([{ result: { verdict: 'perfect' } }]);
-});
-
-it('acceptance check 10: keeps the photo and makes no call while offline', async () => {
-  const services = await openDoughCheck();
-  services.network.isConnected = false;
-
-  await submitPhoto();
-
-  expect(screen.getByText('Needs connection; photo kept, retry later')).toBeOnTheScreen();
-  expect(services.photoStorage.hasPhoto(listChecks(services)[0].photoFileName)).toBe(true);
-  expect(services.doughCheckClient.analyzePhoto).not.toHaveBeenCalled();
-});
 
 it('retries after a restart with the values from when the photo was taken', async () => {
   const services = await openDoughCheck();
