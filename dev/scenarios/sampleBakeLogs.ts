@@ -73,7 +73,7 @@ const SAMPLES: SampleBakeLog[] = [
   },
 ];
 
-function addFinishedBake(
+export function addFinishedBake(
   { clock, database }: Services,
   id: string,
   { recipeId, daysAgo, overrides }: SampleBakeLog,

@@ -1,6 +1,7 @@
 import { backupScenarios } from './backupScenarios';
 import { bakeScenarios } from './bakeScenarios';
 import { doughCheckScenarios } from './doughCheckScenarios';
+import { historyScenarios } from './historyScenarios';
 import { journalScenarios } from './journalScenarios';
 import { paywallScenarios } from './paywallScenarios';
 import { plannerScenarios } from './plannerScenarios';
@@ -19,6 +20,7 @@ export const scenarios: Record<string, Scenario> = {
   ...backupScenarios,
   ...bakeScenarios,
   ...doughCheckScenarios,
+  ...historyScenarios,
   ...journalScenarios,
   ...paywallScenarios,
   ...plannerScenarios,
