@@ -1,10 +1,11 @@
 import { createFakeClock } from '@test/fakes/fakeClock';
 import { buildBake, getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
-import { insertStarter } from '@test/fixtures/starters';
+import { buildFeeding, insertStarter } from '@test/fixtures/starters';
 import { listFeedings } from '@test/storedRecords';
 import { createTestDatabase } from '@test/testDatabase';
 
 import { findBake, saveBake } from '@/db/bakeRepository';
+import { saveFeeding } from '@/db/feedingRepository';
 import { deleteStarter } from '@/db/starterRepository';
 import { getFeedingEventId } from '@/domain/bakes/bakeEvents';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
@@ -83,6 +84,33 @@ describe('the starter feeding', () => {
     confirmBakeEvent(services, bake.id, getFeedingEventId(bake.id));
 
     expect(listFeedings(services.database)).toMatchObject([{ fedAt: now }]);
+  });
+
+  it('is not logged again after Feed on the starter', () => {
+    const { services, bake } = arrangePlannedBake();
+    saveFeeding(services.database, buildFeeding({ fedAt: getSaturdayAt('08:05') }));
+
+    confirmBakeEvent(services, bake.id, getFeedingEventId(bake.id));
+
+    expect(listFeedings(services.database)).toMatchObject([{ id: 'feeding-1' }]);
+  });
+
+  it('is logged after an earlier routine feeding', () => {
+    const { services, bake } = arrangePlannedBake();
+    saveFeeding(services.database, buildFeeding({ fedAt: getSaturdayAt('01:00') }));
+
+    confirmBakeEvent(services, bake.id, getFeedingEventId(bake.id));
+
+    expect(listFeedings(services.database)).toMatchObject([{ id: 'feeding-1' }, { fedAt: now }]);
+  });
+
+  it('is logged at its planned time when it is confirmed after the bake has started', () => {
+    const { services, bake } = arrangePlannedBake();
+    services.clock.setNow(getSaturdayAt('14:00'));
+
+    confirmBakeEvent(services, bake.id, getFeedingEventId(bake.id));
+
+    expect(listFeedings(services.database)).toMatchObject([{ fedAt: getSaturdayAt('08:10') }]);
   });
 
   it('is removed from the log by Undo', () => {
