@@ -4,9 +4,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 
 import { isBakeRunning, type Bake, type StarterFeeding, type Step } from '@/domain/bakes/bake';
+import { calculatePhaseMinutes } from '@/domain/bakes/bakeTimes';
 import { canSkipStep } from '@/domain/bakes/endStep';
 import { canStartStepNow } from '@/domain/bakes/startStepNow';
-import { getEffectiveMinutes, getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
+import { getEffectiveStartAt, isPhase } from '@/domain/bakes/steps';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import { spacing } from '@/theme/tokens';
@@ -52,11 +53,12 @@ function StepSummary({ illustration, time, duration, instruction }: StepSummaryP
   );
 }
 
-function formatStepTiming(step: Step): Pick<StepSummaryProps, 'time' | 'duration'> {
+function formatStepTiming(bake: Bake, step: Step): Pick<StepSummaryProps, 'time' | 'duration'> {
   const { t, formatDuration, formatWeekdayTime } = getLocalization();
   if (step.state === 'skipped') return { time: t('bakes.timeline.skipped') };
   const time = formatWeekdayTime(getEffectiveStartAt(step));
-  return isPhase(step) ? { time, duration: formatDuration(getEffectiveMinutes(step)) } : { time };
+  if (!isPhase(step)) return { time };
+  return { time, duration: formatDuration(calculatePhaseMinutes(bake, step)) };
 }
 
 /** Shows how the step is done, and offers Start now and Skip step. `bake` must be advanced. */
@@ -69,7 +71,7 @@ export async function showStepDialog(services: Services, bake: Bake, step: Step)
       <>
         <StepSummary
           illustration={<StepIllustration kind={step.kind} size={ILLUSTRATION_SIZE} />}
-          {...formatStepTiming(step)}
+          {...formatStepTiming(bake, step)}
           instruction={getStepInstruction(localization, bake, step)}
         />
         <Row gap="md">
