@@ -32,6 +32,12 @@ describe('updateRoomTemperature', () => {
     expect(getStep(bake, 'fold', 7).state).toBe('skipped');
   });
 
+  it('reopens a dropped fold when bulk gets longer again', () => {
+    const now = getSaturdayAt('14:10');
+    const warmedBake = updateRoomTemperature(buildBake({ recipe: { foldSets: 8 } }), 27, now);
+    expect(getStep(updateRoomTemperature(warmedBake, 24, now), 'fold', 7).state).toBe('pending');
+  });
+
   it('ignores a bake whose bulk has ended', () => {
     const bake = buildBake();
     expect(updateRoomTemperature(bake, 27, getSaturdayAt('19:20'))).toBe(bake);

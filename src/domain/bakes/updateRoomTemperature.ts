@@ -3,9 +3,16 @@ import { calculateBulkMinutes, type BulkConditions } from '../schedule/bulkDurat
 import { getStepEndAt } from '../schedule/schedule';
 import { MINUTE_MS } from '../time';
 import { advanceBake } from './advanceBake';
-import { isBakeRunning, ROOM_TEMP_RANGE_C, type Bake } from './bake';
+import { isBakeRunning, ROOM_TEMP_RANGE_C, type Bake, type Step } from './bake';
 import { getBulkConditions } from './bakeTimes';
-import { getEffectiveMinutes, getEffectiveStartAt, isStepOpen, replacePhase } from './steps';
+import {
+  getEffectiveMinutes,
+  getEffectiveStartAt,
+  isPhase,
+  isStepOpen,
+  reopenStep,
+  replacePhase,
+} from './steps';
 
 /** True until bulk ends. `bake` must be advanced. */
 export function canUpdateRoomTemperature(bake: Bake): boolean {
@@ -23,6 +30,15 @@ function rescaleRemainder(
   const ratio =
     calculateBulkMinutes({ ...conditions, roomTempC }) / calculateBulkMinutes(conditions);
   return Math.round(elapsedMin + (totalMin - elapsedMin) * ratio);
+}
+
+/** Reopens the folds after the end of `bulk`. `advanceBake` skips those that still do not fit. */
+function reopenDroppedFolds(steps: readonly Step[], bulk: Step): Step[] {
+  return steps.map((step) =>
+    !isPhase(step) && step.state === 'skipped' && step.startAt >= getStepEndAt(bulk)
+      ? reopenStep(step)
+      : step,
+  );
 }
 
 /** Applies `roomTempC` to the fraction of bulk that remains. Later steps follow. */
@@ -56,7 +72,11 @@ export function updateRoomTemperature(storedBake: Bake, roomTempC: number, now: 
         uncalibratedConditions,
         roomTempC,
       ),
-      steps: replacePhase(bake.steps, rescaledBulk, getStepEndAt(rescaledBulk)),
+      steps: replacePhase(
+        reopenDroppedFolds(bake.steps, bulk),
+        rescaledBulk,
+        getStepEndAt(rescaledBulk),
+      ),
     },
     now,
   );
