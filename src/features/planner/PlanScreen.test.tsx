@@ -265,7 +265,7 @@ describe('earlier bakes', () => {
 
   test('can be baked again with the same values and their notes', async () => {
     const bake = { recipe: { hydrationPct: 82 } };
-    const log = { notes: 'Bake it darker.' };
+    const log = { hydrationPct: 82, notes: 'Bake it darker.' };
     await openPlan(
       (database) => insertLoggedBake(database, { bake, log }),
       '/plan?bakeLogId=log-2',

@@ -43,12 +43,12 @@ export function createPlainLoafValues(): RecipeValues {
   return createRecipeValues({ ...DEFAULT_RECIPE_CONTENT, title }, null);
 }
 
-/** An entry without a bake supplies only its title, its appearance and its hydration. */
+/** The entry's hydration can be edited, so it takes precedence over that of the bake. */
 function createRepeatValues(bakeLog: BakeLog, bake: Bake | null): RecipeValues {
-  if (bake) return copyRecipeValues(bake.recipe, bake.recipeId);
   const { title, appearance } = bakeLog;
-  const hydrationPct = bakeLog.hydrationPct ?? DEFAULT_RECIPE_CONTENT.hydrationPct;
-  return copyRecipeValues({ ...DEFAULT_RECIPE_CONTENT, title, appearance, hydrationPct }, null);
+  const recipe = bake?.recipe ?? { ...DEFAULT_RECIPE_CONTENT, title, appearance };
+  const hydrationPct = bakeLog.hydrationPct ?? recipe.hydrationPct;
+  return copyRecipeValues({ ...recipe, hydrationPct }, bake?.recipeId ?? null);
 }
 
 /** The first of `preferredIds` that is not archived or deleted, or else the oldest starter. */
