@@ -10,6 +10,10 @@ import { requestReconciliation } from './reminderStore';
 
 const HAS_REQUESTED_KEY = { name: 'hasRequestedReminderPermission', schema: z.boolean() };
 
+export function hasRequestedPermission(database: Database): boolean {
+  return findStoredValue(database, HAS_REQUESTED_KEY) ?? false;
+}
+
 export function savePermissionRequested(database: Database): void {
   saveStoredValue(database, HAS_REQUESTED_KEY, true);
 }
@@ -18,7 +22,7 @@ export function savePermissionRequested(database: Database): void {
 export async function getReminderPermission(services: Services): Promise<ReminderPermission> {
   const permission = await services.reminders.permissionStatus();
   if (permission !== 'denied') return permission;
-  return findStoredValue(services.database, HAS_REQUESTED_KEY) ? 'denied' : 'undetermined';
+  return hasRequestedPermission(services.database) ? 'denied' : 'undetermined';
 }
 
 /** Takes the baker to whichever prompt or settings page grants what is missing. */
