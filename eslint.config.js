@@ -67,8 +67,12 @@ module.exports = defineConfig([
           distinctGroup: false,
         },
       ],
-      'import/no-unresolved': ['error', { ignore: ['^@test/'] }],
     },
+  },
+  {
+    // Only Jest resolves this alias, so an import of it in any other file is an error.
+    files: TEST_FILES,
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] },
   },
   {
     files: ['**/*.{js,mjs}'],
