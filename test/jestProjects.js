@@ -1,5 +1,8 @@
 const path = require('node:path');
 
+// Tests assert local times. Berlin has daylight saving time, which the schedule tests need.
+process.env.TZ = 'Europe/Berlin';
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
