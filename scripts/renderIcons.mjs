@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 const ICON_SIZE = 1024;
 const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
+// `lightColors.highlight`, which app.config.ts uses behind the adaptive icon.
 const ICON_BACKGROUND = '#FFC650';
 
 /** `scale` is the share of the canvas that the drawing covers. */

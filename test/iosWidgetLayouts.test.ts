@@ -39,7 +39,7 @@ const SUPPORTED_VIEWS = [
 ];
 
 const IOS_17 = { colorScheme: 'light', widgetContentMargins: {} };
-const URL = 'ovenward:///bakes/bake-1';
+const BAKE_URL = 'ovenward:///bakes/bake-1';
 
 const [waiting, due] = buildPublication().timeline.map(({ content }) => content);
 const invitation = buildPublication({ bakes: [] }).timeline[0].content;
@@ -75,7 +75,7 @@ describe.each([
   ['accessoryRectangular', LockScreenWidgetLayout],
   ['accessoryInline', LockScreenWidgetLayout],
 ])('the %s widget', (widgetFamily, layout) => {
-  const render = (props) => evaluateLayout(layout, props, { ...IOS_17, widgetFamily });
+  const renderLayout = (props) => evaluateLayout(layout, props, { ...IOS_17, widgetFamily });
 
   it.each([
     ['empty props', {}],
@@ -84,64 +84,71 @@ describe.each([
     ['the invitation', { content: invitation }],
     ['the lock', { content: locked }],
   ])('draws %s with supported views on a container background', (_name, props) => {
-    const root = render(props);
+    const root = renderLayout(props);
     expect(listUnsupportedViews(root)).toEqual([]);
     expect(findModifier(root, 'containerBackground')).toMatchObject({ container: 'widget' });
   });
 
   it('opens its link', () => {
-    expect(findModifier(render({ content: waiting, url: URL }), 'widgetURL').url).toBe(URL);
+    expect(findModifier(renderLayout({ content: waiting, url: BAKE_URL }), 'widgetURL').url).toBe(
+      BAKE_URL,
+    );
   });
 });
 
 describe('the Home Screen widget', () => {
-  const render = (content, environment) =>
+  const renderLayout = (content, environment) =>
     evaluateLayout(HomeWidgetLayout, { content }, { widgetFamily: 'systemSmall', ...environment });
 
   it('counts down by itself', () => {
-    const timer = listNodes(render(waiting, IOS_17)).find(({ props }) => props.date);
+    const timer = listNodes(renderLayout(waiting, IOS_17)).find(({ props }) => props.date);
     expect(timer.props).toMatchObject({ date: getSaturdayAt('19:10'), dateStyle: 'relative' });
   });
 
   it('shows a due task without a timer', () => {
-    expect(listTexts(render(due, IOS_17))).toEqual(['Country loaf', 'Shape', 'Now', 'since 19:10']);
+    expect(listTexts(renderLayout(due, IOS_17))).toEqual([
+      'Country loaf',
+      'Shape',
+      'Now',
+      'since 19:10',
+    ]);
   });
 
   it('adds the later events at the medium size', () => {
-    const root = render(waiting, { ...IOS_17, widgetFamily: 'systemMedium' });
+    const root = renderLayout(waiting, { ...IOS_17, widgetFamily: 'systemMedium' });
     expect(listTexts(root)).toEqual(expect.arrayContaining(['19:30', 'Into the fridge']));
   });
 
   it('takes the dark fill in dark mode', () => {
-    const root = render(waiting, { ...IOS_17, colorScheme: 'dark' });
+    const root = renderLayout(waiting, { ...IOS_17, colorScheme: 'dark' });
     expect(JSON.stringify(findModifier(root, 'containerBackground'))).toContain('#5FC2B2');
   });
 
   it('draws its own background on iOS 16', () => {
-    const root = render(waiting, { colorScheme: 'light' });
+    const root = renderLayout(waiting, { colorScheme: 'light' });
     expect(JSON.stringify(findModifier(root, 'background'))).toContain('#1D7368');
   });
 });
 
 describe('the Lock Screen widget', () => {
-  const render = (content, widgetFamily) =>
+  const renderLayout = (content, widgetFamily) =>
     evaluateLayout(LockScreenWidgetLayout, { content }, { ...IOS_17, widgetFamily });
 
   it('counts down by itself in the circular family', () => {
-    expect(render(waiting, 'accessoryCircular').props.timerInterval).toEqual({
+    expect(renderLayout(waiting, 'accessoryCircular').props.timerInterval).toEqual({
       lower: getSaturdayAt('16:10'),
       upper: getSaturdayAt('19:10'),
     });
   });
 
   it('offers Pro when it is locked', () => {
-    expect(listTexts(render(locked, 'accessoryRectangular'))).toContain('Unlock with Pro');
+    expect(listTexts(renderLayout(locked, 'accessoryRectangular'))).toContain('Unlock with Pro');
   });
 });
 
 describe('the Live Activity', () => {
   const props = { content: waiting, staleContent: due, staleHint: 'Tap to update' };
-  const render = (activityProps, isStale = false) =>
+  const renderLayout = (activityProps, isStale = false) =>
     evaluateLayout(LiveActivityLayout, activityProps, { colorScheme: 'light', isStale });
 
   it.each([
@@ -150,18 +157,18 @@ describe('the Live Activity', () => {
     ['a countdown', props, false],
     ['the next entry when stale', props, true],
   ])('draws %s with supported views', (_name, activityProps, isStale) => {
-    const slots = render(activityProps, isStale);
+    const slots = renderLayout(activityProps, isStale);
     expect(Object.keys(slots)).toEqual(expect.arrayContaining(['banner', 'minimal']));
     expect(Object.values(slots).flatMap(listUnsupportedViews)).toEqual([]);
   });
 
   it.each(['banner', 'compactTrailing', 'expandedTrailing'])('counts down in %s', (slot) => {
-    const timer = listNodes(render(props)[slot]).find((node) => node.props.countsDown);
+    const timer = listNodes(renderLayout(props)[slot]).find((node) => node.props.countsDown);
     expect(timer.props.timerInterval.upper).toBe(getSaturdayAt('19:10'));
   });
 
   it('shows the next entry and asks for a tap once it is stale', () => {
-    expect(listTexts(render(props, true).banner)).toEqual([
+    expect(listTexts(renderLayout(props, true).banner)).toEqual([
       'Country loaf',
       'Shape',
       'Now',

@@ -140,6 +140,9 @@ describe('the iOS project', () => {
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it('removes the local network keys from a release', () => {
     expect(readOutput('ios/Ovenward.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
@@ -160,14 +163,14 @@ describe('the Android project', () => {
 
   /** The release manifests of the libraries that autolinking adds to the build. */
   function readLibraryManifests() {
-    const autolink = (command: string) =>
+    const runAutolinking = (command: string) =>
       JSON.parse(
         runCommand(PROJECT_ROOT, 'expo-modules-autolinking', command, '-p', 'android', '--json'),
       );
-    const expoProjects = autolink('resolve').modules.flatMap(({ projects }) => projects);
-    const reactNativeProjects = Object.values(autolink('react-native-config').dependencies).map(
-      ({ platforms }) => platforms.android,
-    );
+    const expoProjects = runAutolinking('resolve').modules.flatMap(({ projects }) => projects);
+    const reactNativeProjects = Object.values(
+      runAutolinking('react-native-config').dependencies,
+    ).map(({ platforms }) => platforms.android);
     return [...expoProjects, ...reactNativeProjects]
       .flatMap(({ sourceDir }) => [`${sourceDir}/src/main`, `${sourceDir}/src/release`])
       .map((directory) => path.join(directory, 'AndroidManifest.xml'))
@@ -200,9 +203,7 @@ describe('the Android project', () => {
     ['fullBackupContent', 'backup_rules'],
     ['dataExtractionRules', 'data_extraction_rules'],
   ])('excludes photos from the cloud backup through %s', (attribute, name) => {
-    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
-      `android:${attribute}="@xml/${name}"`,
-    );
+    expect(readManifest()).toContain(`android:${attribute}="@xml/${name}"`);
     expect(readOutput(`android/app/src/main/res/xml/${name}.xml`)).toContain(
       '<exclude domain="file" path="photos/" />',
     );

@@ -85,10 +85,12 @@ async function printDegradedRejections(filePaths: readonly string[]): Promise<vo
   }
 }
 
-async function evaluateDirectory(argument: string | undefined): Promise<void> {
-  if (argument === undefined) throw new Error('expected a directory that contains manifest.csv');
+async function evaluateDirectory(directoryPath: string | undefined): Promise<void> {
+  if (directoryPath === undefined) {
+    throw new Error('DIRECTORY is required and must contain manifest.csv');
+  }
   // npm runs a workspace script in the workspace, and records the caller's directory in INIT_CWD.
-  const directory = path.resolve(process.env.INIT_CWD ?? '.', argument);
+  const directory = path.resolve(process.env.INIT_CWD ?? '.', directoryPath);
   const samples: Sample[] = [];
   for (const row of await readManifest(directory)) {
     const measurements = await measurePhoto(await readFile(path.join(directory, row.file))).catch(

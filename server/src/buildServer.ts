@@ -26,7 +26,7 @@ export interface ServerOptions {
   logStream?: { write: (line: string) => void };
 }
 
-function toRequestError(error: FastifyError | RequestError): RequestError {
+function convertToRequestError(error: FastifyError | RequestError): RequestError {
   if (error instanceof RequestError) return error;
   return (error.statusCode ?? 500) < 500
     ? new RequestError('invalidRequest', error.message)
@@ -52,12 +52,12 @@ export async function buildServer({
   });
 
   server.setErrorHandler<FastifyError | RequestError>((error, request, reply) => {
-    const requestError = toRequestError(error);
+    const requestError = convertToRequestError(error);
     if (requestError.reason === 'internalError')
       request.log.error({ err: error }, 'request failed');
     if (requestError.reason === 'uploadTimeout') reply.header('connection', 'close');
     if (!request.raw.complete) {
-      // Discards the rest of the body. A client that cannot finish sending never reads the answer.
+      // Discards the rest of the body. A client reads the response only after it has sent all of it.
       request.raw.unpipe().resume();
     }
     return reply.code(requestError.statusCode).send(requestError.toResponseBody());

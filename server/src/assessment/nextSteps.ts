@@ -33,13 +33,14 @@ function roundMinutes(minutes: number): number {
   return clamp(Math.round(minutes / 15) * 15, MINUTES_RANGE);
 }
 
-function calculateTiming(fields: DoughCheckFields, bulkRatio: number): Timing {
+/** `stageToBulkRatio` is the length of the stage over the length of bulk. */
+function calculateTiming(fields: DoughCheckFields, stageToBulkRatio: number): Timing {
   const bulkMinutes = calculateBulkMinutes({
     roomTempC: fields.roomTempC,
     starterPct: DEFAULT_RECIPE_CONTENT.starterPct,
     strength: 'normal',
   });
-  const stageMinutes = bulkMinutes * bulkRatio;
+  const stageMinutes = bulkMinutes * stageToBulkRatio;
   const remainingRatio = 1 - Math.exp(estimateReadiness(fields).mean);
   return {
     waitMinutes: roundMinutes(stageMinutes * Math.max(remainingRatio, READY_WINDOW_RATIO)),

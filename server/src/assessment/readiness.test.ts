@@ -30,7 +30,7 @@ describe('assessReadiness', () => {
     expect(assessFields(fields).verdict).toBe(expectedVerdict);
   });
 
-  it('trusts the rise over the elapsed time', () => {
+  it('weights the rise above the elapsed time', () => {
     expect(assessFields({ progressRatio: 1.5, risePct: 20 }).verdict).toBe('under');
   });
 
@@ -63,7 +63,7 @@ describe('assessReadiness', () => {
     expect(verdicts).toEqual(['under', 'perfect']);
   });
 
-  it('keeps the confidence between a guess and 0.85', () => {
+  it('keeps the confidence between 0.33 and 0.85', () => {
     const fieldsArbitrary = fc.record(
       {
         roomTempC: fc.double({ min: 10, max: 35, noNaN: true }),

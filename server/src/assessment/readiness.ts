@@ -12,7 +12,7 @@ import { calculateProbabilityBelow, type NormalDistribution } from '../statistic
 import { resolvePhase } from './phase';
 
 const PERFECT_RANGE = { min: -0.2, max: 0.2 };
-/** Bounds each estimate, so that one extreme input cannot outvote the others. */
+/** Bounds each estimate, so that one extreme input cannot dominate the weighted mean. */
 const ESTIMATE_RANGE = { min: -1.2, max: 1.2 };
 /** Bakers check early more often than late. */
 const PRIOR: NormalDistribution = { mean: -0.1, standardDeviation: 0.4 };
@@ -38,7 +38,7 @@ function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
   const isCold = phase === 'retard';
   const estimates: NormalDistribution[] = [];
   if (progressRatio !== undefined) {
-    // Fermentation nearly stops once the dough is cold, so time in the fridge counts for less.
+    // Fermentation nearly stops once the dough is cold, so `progressRatio` is scaled down.
     estimates.push(createEstimate(Math.log(progressRatio) * (isCold ? 0.4 : 1), 0.3));
   }
   if (risePct !== undefined && phase === 'bulk') {
@@ -48,7 +48,7 @@ function listEstimates(fields: DoughCheckFields): NormalDistribution[] {
     );
   }
   if (pokeResponse !== undefined && phase !== 'bulk') {
-    // Cold dough is stiff, so a lasting dent says less. A fast recovery is still informative.
+    // Cold dough is stiff, so `slow` and `none` get a larger standard deviation.
     const isAmbiguous = isCold && pokeResponse !== 'fast';
     estimates.push(createEstimate(POKE_READINESS[pokeResponse], isAmbiguous ? 0.35 : 0.18));
   }

@@ -7,7 +7,7 @@ import { CHANNEL_COUNT, IMAGE_SIZE_PX, type LabImage } from './labImage';
 // The libvips operation cache would keep uploaded pixels in memory after the response.
 sharp.cache(false);
 
-/** File signatures as hex. Checking them keeps uploads away from every other libvips decoder. */
+/** File signatures as hex. Checking them prevents any other libvips decoder from reading an upload. */
 const SIGNATURE_PATTERNS = {
   jpeg: /^ffd8ff/,
   png: /^89504e470d0a1a0a/,

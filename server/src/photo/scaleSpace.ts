@@ -1,4 +1,5 @@
 import { CHANNEL_COUNT, IMAGE_SIZE_PX, type LabImage } from './labImage';
+import { clamp } from '../../../src/domain/math';
 
 /** One photo under near-Gaussian blurs, named by their approximate standard deviation in px. */
 export interface ScaleSpace {
@@ -17,7 +18,7 @@ function blurRowsAndTranspose(source: LabImage, tapSpacingPx: number): LabImage 
   const target = new Float32Array(source.length);
   for (let x = 0; x < size; x++) {
     const [farLeft = 0, left = 0, center = 0, right = 0, farRight = 0] = [-2, -1, 0, 1, 2].map(
-      (tap) => Math.min(size - 1, Math.max(0, x + tap * tapSpacingPx)) * channelCount,
+      (tap) => clamp(x + tap * tapSpacingPx, { min: 0, max: size - 1 }) * channelCount,
     );
     for (let y = 0; y < size; y++) {
       for (let channel = 0; channel < channelCount; channel++) {

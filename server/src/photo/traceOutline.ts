@@ -48,7 +48,10 @@ interface OutlinePath {
   previous: OutlinePath | null;
 }
 
-/** Viterbi search for the best smooth outline. The first of two laps lets its ends meet. */
+/**
+ * Viterbi search for the best smooth outline. It makes two passes over the rays and keeps the
+ * second, so that the first and the last radius are continuous.
+ */
 function findBestRadii(scoresByRay: readonly number[][]): number[] {
   let paths = RADII_PX.map((radiusPx): OutlinePath => ({ score: 0, radiusPx, previous: null }));
   for (const scores of [...scoresByRay, ...scoresByRay]) {
