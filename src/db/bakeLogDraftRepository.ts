@@ -18,6 +18,10 @@ export function findBakeLogDraft(database: Database, path: string): BakeLogDraft
   return listBakeLogDrafts(database).find((draft) => draft.path === path) ?? null;
 }
 
+export function listDraftsOfEntry(database: Database, bakeLogId: string): BakeLogDraft[] {
+  return listBakeLogDrafts(database).filter(({ values }) => values.id === bakeLogId);
+}
+
 function listOtherDrafts(database: Database, path: string): BakeLogDraft[] {
   return listBakeLogDrafts(database).filter((draft) => draft.path !== path);
 }

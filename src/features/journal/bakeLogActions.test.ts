@@ -132,6 +132,32 @@ it('deletes only its own photos when Undo expires', async () => {
   expect(listFiles()).toEqual([importingFileName]);
 });
 
+describe('deleting an entry with an interrupted edit', () => {
+  async function deleteEditedEntry() {
+    const { bakeLog } = await createEntryWithPhoto();
+    await createDraftWithPhoto();
+    return removeBakeLog(services, bakeLog);
+  }
+
+  it('deletes the draft', async () => {
+    await deleteEditedEntry();
+
+    expect(listBakeLogDrafts(services.database)).toEqual([]);
+  });
+
+  it('deletes the photos of both when Undo expires', async () => {
+    (await deleteEditedEntry()).deletePhotos();
+
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('restores the draft on Undo', async () => {
+    (await deleteEditedEntry()).undo();
+
+    expect(listBakeLogDrafts(services.database)).toMatchObject([{ path: PATH }]);
+  });
+});
+
 describe('at launch', () => {
   it('deletes the photos of an entry whose Undo was interrupted by a kill', async () => {
     removeBakeLog(services, (await createEntryWithPhoto()).bakeLog);

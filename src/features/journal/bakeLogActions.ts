@@ -1,7 +1,7 @@
 import {
   deleteBakeLogDraft,
   findBakeLogDraft,
-  listBakeLogDrafts,
+  listDraftsOfEntry,
   saveBakeLogDraft,
 } from '@/db/bakeLogDraftRepository';
 import {
@@ -49,10 +49,8 @@ export function rateBakeLog(
 ): void {
   database.write([bakeLogs], () => {
     saveBakeLog(database, { ...bakeLog, [field]: rating });
-    for (const { path, values } of listBakeLogDrafts(database)) {
-      if (values.id === bakeLog.id) {
-        saveBakeLogDraft(database, { path, values: { ...values, [field]: rating } });
-      }
+    for (const { path, values } of listDraftsOfEntry(database, bakeLog.id)) {
+      saveBakeLogDraft(database, { path, values: { ...values, [field]: rating } });
     }
   });
 }
@@ -62,16 +60,22 @@ export interface PendingDeletion {
   deletePhotos: () => void;
 }
 
-/** Deletes the entry at once. Its photos stay until `deletePhotos` or the next launch. */
+/** Deletes the entry and its drafts at once. The photos stay until `deletePhotos` or the next launch. */
 export function removeBakeLog(services: Services, bakeLog: BakeLog): PendingDeletion {
   const { database } = services;
-  const fileNames = listPhotoFileNames(bakeLog);
+  const drafts = listDraftsOfEntry(database, bakeLog.id);
+  const fileNames = [bakeLog, ...drafts.map(({ values }) => values)].flatMap(listPhotoFileNames);
   database.write([bakeLogs], () => {
     deleteBakeLog(database, bakeLog.id);
+    for (const { path } of drafts) deleteBakeLogDraft(database, path);
     addDeletionCandidates(database, fileNames);
   });
   return {
-    undo: () => saveBakeLog(database, bakeLog),
+    undo: () =>
+      database.write([bakeLogs], () => {
+        saveBakeLog(database, bakeLog);
+        for (const draft of drafts) saveBakeLogDraft(database, draft);
+      }),
     deletePhotos: () => deleteUnusedPhotos(services, fileNames),
   };
 }
