@@ -5,6 +5,9 @@ import { createRangeSchema, idSchema, timestampSchema } from '../schemas';
 
 export const ROOM_TEMP_RANGE_C = { min: 10, max: 35 } as const;
 
+/** Far above any real step. It keeps a step's end inside the range of `Date`. */
+const MAX_STEP_MINUTES = 365 * 24 * 60;
+
 export const strengthSchema = z.enum(['weak', 'normal', 'strong']);
 
 const stepKindSchema = z.enum([
@@ -23,7 +26,7 @@ const stepSchema = z.object({
   id: idSchema,
   kind: stepKindSchema,
   startAt: timestampSchema,
-  durationMin: z.number().int().min(0),
+  durationMin: z.number().int().min(0).max(MAX_STEP_MINUTES),
   state: z.enum(['pending', 'current', 'done', 'skipped']),
   /** Set once the step has begun, by the baker's confirmation or by the clock. */
   actualStartAt: timestampSchema.nullable(),
@@ -57,7 +60,11 @@ export const bakeSchema = z.object({
   targetFinishAt: timestampSchema,
   starterFeeding: starterFeedingSchema.nullable(),
   status: z.enum(['planned', 'active', 'done', 'cancelled']),
-  steps: z.array(stepSchema).min(1),
+  steps: z
+    .array(stepSchema)
+    .refine((steps) => steps.at(-1)?.kind === 'bake', {
+      message: 'steps must end with the bake step',
+    }),
 });
 
 export type Strength = z.infer<typeof strengthSchema>;

@@ -112,6 +112,14 @@ describe('a rejection', () => {
       'Bake 1 (“Country loaf”): Flour must be at least 50 g.',
       (content) => (content.bakes[0].recipe.flourG = 5),
     ],
+    [
+      'Bake 1 (“Country loaf”): Steps has a value that Ovenward can’t use.',
+      (content) => (content.bakes[0].steps[0].durationMin = 1e15),
+    ],
+    [
+      'Bake 1 (“Country loaf”): Steps has a value that Ovenward can’t use.',
+      (content) => content.bakes[0].steps.pop(),
+    ],
     ['Feeding 1: Water is missing.', (content) => delete content.feedings[0].waterG],
     ['Feeding 1: Temperature must be a number.', (content) => (content.feedings[0].tempC = 'warm')],
     [

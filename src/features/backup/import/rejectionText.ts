@@ -25,8 +25,9 @@ function describeBound(
     const problem = issue.type === 'string' ? 'tooLong' : 'tooMany';
     return t(`backup.rejection.problem.${problem}`, { limit: bound });
   }
-  // A timestamp's bound means nothing to a baker.
-  if (!issue.inclusive || String(issue.path.at(-1)).endsWith('At')) {
+  // The bound of a timestamp or of a step's duration means nothing to a baker.
+  const key = String(issue.path.at(-1));
+  if (!issue.inclusive || key.endsWith('At') || key === 'durationMin') {
     return t('backup.rejection.problem.invalid');
   }
   const field = issue.path.find(isFieldName);
