@@ -15,10 +15,12 @@ export async function scaleText(page: Page, fontScale: number) {
       return scale;
     }
 
-    const measurements = [...document.querySelectorAll('[dir="auto"]')].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
+    const measurements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] > span')].map(
+      (element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      },
+    );
     for (const { element, fontSize, lineHeight } of measurements) {
       const multiplier = Math.min(scale, findMultiplierLimit(element));
       element.style.fontSize = `${fontSize * multiplier}px`;

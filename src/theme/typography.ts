@@ -36,6 +36,10 @@ const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+// Chinese is illegible below this size.
+const MIN_CHINESE_FONT_SIZE = 13;
+const CHINESE_UNIT_SCALE = 0.7;
+
 const FONT_SIZE_MULTIPLIER_RANGE = { min: 1.25, max: 2 };
 // Spaced capitals at twice their size would compete with the title below them.
 const LABEL_MULTIPLIER = 1.5;
@@ -57,8 +61,8 @@ export function getTextStyle(
     return { fontFamily, fontSize, lineHeight, letterSpacing, fontVariant: ['tabular-nums'] };
   }
   if (isChinese) {
-    // The bundled fonts have no Chinese glyphs, and Chinese is illegible below 13 points.
-    const chineseFontSize = Math.max(fontSize, 13);
+    // The bundled fonts have no Chinese glyphs.
+    const chineseFontSize = Math.max(fontSize, MIN_CHINESE_FONT_SIZE);
     return {
       fontSize: chineseFontSize,
       lineHeight: Math.round(chineseFontSize * (font === 'title' ? 1.3 : 1.5)),
@@ -71,5 +75,17 @@ export function getTextStyle(
     lineHeight,
     letterSpacing,
     textTransform: variant === 'label' ? 'uppercase' : 'none',
+  };
+}
+
+/** The style of the Chinese words among the figures of `variant`. Null unless it is a number variant. */
+export function getChineseUnitStyle(variant: TextVariant): TextStyle | null {
+  const { font, fontSize }: TypeStyle = TYPE_SCALE[variant];
+  if (font !== 'number') return null;
+  return {
+    fontFamily: 'System',
+    fontSize: Math.max(Math.round(fontSize * CHINESE_UNIT_SCALE), MIN_CHINESE_FONT_SIZE),
+    fontWeight: '700',
+    letterSpacing: 0,
   };
 }

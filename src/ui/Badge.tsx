@@ -20,7 +20,7 @@ export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: useTheme().colors[fill] }]}>
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="caption" isBold color={foreground}>
+      <Text variant="caption" isBold color={foreground} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Row>

@@ -8,6 +8,7 @@ import { borderWidth, radius, shadowOffset, spacing } from '@/theme/tokens';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 const VARIANTS = {
   primary: { fill: 'primary', foreground: 'onFill', hasShadow: true },
@@ -57,6 +58,8 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const { fill, foreground, hasShadow } = VARIANTS[variant];
+  // A button that shares a narrow row needs the width for its label.
+  const isIconHidden = useIsNarrow() && fills;
   const regularTextVariant = isCompact ? 'body' : 'button';
   return (
     <Touchable
@@ -76,7 +79,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} size={isLarge ? 26 : 18} color={foreground} />}
+      {!isBusy && !isIconHidden && icon && (
+        <Icon icon={icon} size={isLarge ? 26 : 18} color={foreground} />
+      )}
       <Text
         variant={isLarge ? 'heading' : regularTextVariant}
         isBold

@@ -7,7 +7,12 @@ import {
 
 import { useLocalization } from '@/i18n/localization';
 import type { ColorName } from '@/theme/colors';
-import { getMaxFontSizeMultiplier, getTextStyle, type TextVariant } from '@/theme/typography';
+import {
+  getChineseUnitStyle,
+  getMaxFontSizeMultiplier,
+  getTextStyle,
+  type TextVariant,
+} from '@/theme/typography';
 
 import { useForegroundColor } from './foreground';
 
@@ -20,11 +25,27 @@ export interface TextProps extends NativeTextProps {
 
 const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:g|oz|d|h|min|s|[ap]m)\b|[°克盎天小分秒])/gi;
 const INSIDE_CHINESE_UNIT = /(?<=\u00a0[盎小分])(?=[司时時钟鐘])/g;
+const CHINESE_WORD = /([\u4e00-\u9fff][\u4e00-\u9fff\u2060]*)/;
 
 /** Keeps a number on the same line as its whole unit, with a no-break space and a word joiner. */
 function joinUnits(child: ReactNode): ReactNode {
   if (typeof child !== 'string') return child;
   return child.replace(SPACE_BEFORE_UNIT, '\u00a0').replace(INSIDE_CHINESE_UNIT, '\u2060');
+}
+
+/** Gives each Chinese word in `content` the style `unitStyle`. Other content is returned as it is. */
+function styleChineseUnits(content: ReactNode, unitStyle: TextStyle | null): ReactNode {
+  if (!unitStyle || typeof content !== 'string' || !CHINESE_WORD.test(content)) return content;
+  // `split` puts the captured words at the odd indexes.
+  return content.split(CHINESE_WORD).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={unitStyle}>
+        {part}
+      </NativeText>
+    ),
+  );
 }
 
 export function useTextStyle(variant: TextVariant, color?: ColorName, isBold = false): TextStyle {
@@ -42,13 +63,14 @@ export const Text = memo(function Text({
   ...props
 }: TextProps): ReactNode {
   const textStyle = useTextStyle(variant, color, isBold);
+  const content = Array.isArray(children) ? children.map(joinUnits) : joinUnits(children);
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}
       style={[textStyle, { flexShrink: 1, textAlign: align }, style]}
       {...props}
     >
-      {Array.isArray(children) ? children.map(joinUnits) : joinUnits(children)}
+      {styleChineseUnits(content, getChineseUnitStyle(variant))}
     </NativeText>
   );
 });

@@ -14,7 +14,6 @@ import { Button, type ButtonProps, type ButtonVariant } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
-import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { runDelay, runMarkDone, runMarkFed, runStartNow } from './bakeCommands';
 import { getEventTitle, getStepTitle } from './stepTitles';
@@ -59,7 +58,6 @@ interface BakeButtonsProps extends Pick<ButtonProps, 'isCompact' | 'isLarge'> {
 export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): ReactNode {
   const localization = useLocalization();
   const services = useServices();
-  const isNarrow = useIsNarrow();
   const runOnce = useSingleTapAction();
   const { t } = localization;
   const { bake, status, step, event, completableStep } = focus;
@@ -97,7 +95,6 @@ export function BakeButtons({ focus, mainVariant, ...size }: BakeButtonsProps): 
         <Button
           {...sharedProps}
           {...nextAction}
-          icon={isNarrow ? undefined : nextAction.icon}
           fills
           variant={isStartOverdue ? 'outlined' : mainVariant}
         />

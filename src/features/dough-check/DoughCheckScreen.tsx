@@ -24,6 +24,7 @@ import { navigateBack } from '@/ui/screen/navigateBack';
 import { ScrollBody } from '@/ui/screen/ScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { removeDoughCheck, type AnalysisFailure } from './doughCheckActions';
 import { CaptureButtons, ResultButtons, RetryButtons } from './DoughCheckFooter';
@@ -35,12 +36,15 @@ import { useDoughCheckFlow } from './useDoughCheckFlow';
 
 function FramingAdvice(): ReactNode {
   const { t } = useLocalization();
+  const isNarrow = useIsNarrow();
   return (
     <Card tone="highlight">
       <Row gap="lg">
-        <View style={styles.framing}>
-          <FramingIllustration size={104} />
-        </View>
+        {!isNarrow && (
+          <View style={styles.framing}>
+            <FramingIllustration size={104} />
+          </View>
+        )}
         <Column gap="xs" fills>
           <Text role="heading" variant="heading">
             {t('doughCheck.framingAdvice.title')}

@@ -6,17 +6,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useLocalization } from '@/i18n/localization';
-import { createThemedStyles } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
-import { Icon, type Glyph } from '@/ui/Icon';
+import { FeatureList } from '@/ui/FeatureList';
+import type { Glyph } from '@/ui/Icon';
 import { JarIcon } from '@/ui/illustrations/JarIcon';
-import { Column, Row } from '@/ui/layout';
-import { ListCard } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 
 import { PAYWALL_REASONS, type PaywallReason } from './paywallReason';
 
@@ -45,29 +40,10 @@ interface BenefitListProps {
 
 export function BenefitList({ title, firstBenefit }: BenefitListProps): ReactNode {
   const { t } = useLocalization();
-  const styles = useStyles();
-  return (
-    <Section title={title}>
-      <ListCard>
-        {listBenefits(firstBenefit).map((benefit) => (
-          <Row key={benefit} gap="md" accessible style={styles.row}>
-            <View style={styles.iconTile}>
-              <Icon icon={ICONS[benefit]} color="premium" />
-            </View>
-            <Column gap="none" fills>
-              <Text isBold>{t(`paywall.benefits.${benefit}.title`)}</Text>
-              <Text variant="caption" color="textMuted">
-                {t(`paywall.benefits.${benefit}.detail`)}
-              </Text>
-            </Column>
-          </Row>
-        ))}
-      </ListCard>
-    </Section>
-  );
+  const features = listBenefits(firstBenefit).map((benefit) => ({
+    icon: ICONS[benefit],
+    title: t(`paywall.benefits.${benefit}.title`),
+    detail: t(`paywall.benefits.${benefit}.detail`),
+  }));
+  return <FeatureList title={title} tint="premium" features={features} />;
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingVertical: spacing.sm },
-  iconTile: { padding: 10, borderRadius: radius.field, backgroundColor: colors.premiumTint },
-}));

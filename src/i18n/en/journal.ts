@@ -16,6 +16,15 @@ export const journal = {
       'Keep a photo, a rating and a few words on every bake. Soon you’ll see what makes your best bread.',
     action: 'Log your first bake',
   },
+  guide: {
+    title: 'What it keeps for you',
+    photos: {
+      title: 'Photos and ratings',
+      detail: 'Shoot the crust now, rate the crumb once it’s cut',
+    },
+    progress: { title: 'Progress by month', detail: 'Watch your average crumb climb' },
+    compare: { title: 'Two bakes side by side', detail: 'See what changed between loaves' },
+  },
   pending: {
     unlogged: 'Out of the oven {{timeAgo}}. Add it to your journal.',
     draft: 'Not saved yet. Pick up where you left off.',

@@ -16,6 +16,12 @@ export const journal: Translation<'journal'> = {
     message: '每次烘焙留一张照片、一个评分和几句话，很快就能看出你最好的面包是怎么来的。',
     action: '记录第一次烘焙',
   },
+  guide: {
+    title: '日志能帮你做什么',
+    photos: { title: '照片和评分', detail: '先拍外皮，切开后再给组织评分' },
+    progress: { title: '每月进步', detail: '看着组织平均分一点点上涨' },
+    compare: { title: '两次烘焙并排对比', detail: '看看两个面包差在哪里' },
+  },
   pending: {
     unlogged: '{{timeAgo}}出炉，记进日志吧。',
     draft: '还没保存，接着写完吧。',

@@ -16,6 +16,12 @@ export const journal: Translation<'journal'> = {
     message: '每次烘焙留一張照片、一個評分和幾句話，很快就能看出你最棒的麵包是怎麼來的。',
     action: '記錄第一次烘焙',
   },
+  guide: {
+    title: '日誌能幫你做什麼',
+    photos: { title: '照片與評分', detail: '先拍外皮，切開後再替組織評分' },
+    progress: { title: '每月進步', detail: '看著組織平均分數慢慢提高' },
+    compare: { title: '兩次烘焙並排比較', detail: '看看兩個麵包差在哪裡' },
+  },
   pending: {
     unlogged: '{{timeAgo}}出爐，記進日誌吧。',
     draft: '還沒儲存，接著寫完吧。',

@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -8,6 +14,8 @@ import { getMaxFontSizeMultiplier, type TextVariant } from '@/theme/typography';
 import { useTextStyle } from '../Text';
 import { useFieldStyles } from './Field';
 import { useSelectionColors } from './useSelectionColors';
+
+const MULTILINE_MIN_HEIGHT = 112;
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -35,6 +43,9 @@ export function TextBox({
   const [isFocused, setIsFocused] = useState(false);
   // iOS misaligns the text of a single-line input that has a line height.
   const { lineHeight, ...textStyle } = useTextStyle(variant, 'text');
+  const maxFontSizeMultiplier = getMaxFontSizeMultiplier(variant);
+  const minHeight =
+    MULTILINE_MIN_HEIGHT * Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
   return (
     <View
       style={[fieldStyles.box, isFocused && fieldStyles.focused, isInvalid && fieldStyles.invalid]}
@@ -44,7 +55,7 @@ export function TextBox({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         {...useSelectionColors()}
-        maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -53,7 +64,11 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[textStyle, styles.input, props.multiline && [styles.multiline, { lineHeight }]]}
+        style={[
+          textStyle,
+          styles.input,
+          props.multiline && [styles.multiline, { lineHeight, minHeight }],
+        ]}
         {...props}
       />
       {trailing}
@@ -70,5 +85,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

@@ -11,9 +11,12 @@ import { Column, Row } from '../layout';
 import { DialogHost } from '../overlay/DialogHost';
 import { showMenu, type MenuItem } from '../overlay/prompts';
 import { Text } from '../Text';
+import { useIsNarrow } from '../useIsNarrow';
 import { navigateBack } from './navigateBack';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenContent, type ScreenContentProps } from './ScreenContent';
+
+const MAX_TITLE_LENGTHS = { narrow: 12, regular: 24 };
 
 interface StackScreenProps extends ScreenContentProps {
   title: string;
@@ -33,6 +36,9 @@ export function StackScreen({
   ...content
 }: StackScreenProps): ReactNode {
   const { t } = useLocalization();
+  // The smaller variant shows more of a long title, and breaks no word beside the buttons.
+  const maxLength = useIsNarrow() ? MAX_TITLE_LENGTHS.narrow : MAX_TITLE_LENGTHS.regular;
+  const isTitleLong = title.length > maxLength;
   return (
     <DialogHost>
       <ScreenBackground>
@@ -44,7 +50,12 @@ export function StackScreen({
                 {overline}
               </Text>
             )}
-            <Text role="heading" variant="title" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={isTitleLong ? 'heading' : 'title'}
+              numberOfLines={isTitleLong ? 3 : 2}
+              maxFontSizeMultiplier={1.25}
+            >
               {title}
             </Text>
           </Column>

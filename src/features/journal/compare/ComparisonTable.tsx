@@ -60,7 +60,12 @@ export function ComparisonTable({ pair }: { pair: BakeLogPair }): ReactNode {
   const { t } = localization;
 
   function renderCondition(field: ConditionField, value: number | null): ReactNode {
-    if (value === null) return <Text color="textMuted">{t('journal.notRecorded')}</Text>;
+    if (value === null)
+      return (
+        <Text color="textMuted" maxFontSizeMultiplier={1.3}>
+          {t('journal.notRecorded')}
+        </Text>
+      );
     return (
       <Text variant="number" maxFontSizeMultiplier={1.3}>
         {formatCondition(localization, field, value)}
@@ -69,7 +74,12 @@ export function ComparisonTable({ pair }: { pair: BakeLogPair }): ReactNode {
   }
 
   function renderRating(field: RatingField, rating: number | null): ReactNode {
-    if (rating === null) return <Text color="textMuted">{t('journal.rating.none')}</Text>;
+    if (rating === null)
+      return (
+        <Text color="textMuted" maxFontSizeMultiplier={1.3}>
+          {t('journal.rating.none')}
+        </Text>
+      );
     return <StarRating label={t(FIELD_LABEL_KEYS[field])} rating={rating} size={20} />;
   }
 

@@ -66,5 +66,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Room for a full bar and both labels, so that the card keeps its height between pages.
   chart: { minHeight: MAX_BAR_HEIGHT + 44 },
   bar: { borderRadius: 10, backgroundColor: colors.onFill, opacity: 0.42 },
-  highlightedBar: { backgroundColor: colors.progressOnFill, opacity: 1 },
+  highlightedBar: { backgroundColor: colors.highlight, opacity: 1 },
 }));

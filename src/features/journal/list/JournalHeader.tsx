@@ -14,6 +14,7 @@ import { Column } from '@/ui/layout';
 import { runAction } from '@/ui/overlay/toast';
 import { TabHeader } from '@/ui/screen/TabScreen';
 
+import { JournalGuide } from './JournalGuide';
 import { PendingEntries } from './PendingEntries';
 import { ProgressCard } from './ProgressCard';
 import { startNewEntry } from './startNewEntry';
@@ -48,7 +49,7 @@ export function JournalHeader({
       {latestBakedAt === null ? (
         <EmptyState
           illustration={
-            <BreadIllustration appearance={DEFAULT_RECIPE_CONTENT.appearance} size={148} />
+            <BreadIllustration appearance={DEFAULT_RECIPE_CONTENT.appearance} size={132} />
           }
           title={t('journal.empty.title')}
           message={t('journal.empty.message')}
@@ -58,6 +59,7 @@ export function JournalHeader({
         <ProgressCard latestBakedAt={latestBakedAt} onCompare={onCompare} />
       )}
       <PendingEntries />
+      {latestBakedAt === null && <JournalGuide />}
       {!canCreate('bakeLogs', entryCount, isPro) && (
         <Banner
           tint="premium"

@@ -72,7 +72,9 @@ export function ProgressCard({ latestBakedAt, onCompare }: ProgressCardProps): R
           {trend ? (
             <Row accessible align="baseline" wraps style={{ rowGap: 0 }}>
               <Text variant="numberLarge">{formatNumber(trend.average)}</Text>
-              <Text isBold>{describeTrend(localization, trend)}</Text>
+              <Text isBold maxFontSizeMultiplier={1.3}>
+                {describeTrend(localization, trend)}
+              </Text>
             </Row>
           ) : (
             <Text variant="heading">{t('journal.progress.unrated')}</Text>
@@ -94,8 +96,12 @@ export function ProgressCard({ latestBakedAt, onCompare }: ProgressCardProps): R
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <Row accessible aria-live="polite" gap="xs" justify="center" wraps fills>
-            <Text variant="caption" isBold>{`${formatDate(startAt, 'monthYear')} –`}</Text>
-            <Text variant="caption" isBold>
+            <Text
+              variant="caption"
+              isBold
+              maxFontSizeMultiplier={1.3}
+            >{`${formatDate(startAt, 'monthYear')} –`}</Text>
+            <Text variant="caption" isBold maxFontSizeMultiplier={1.3}>
               {formatDate(endAt, 'monthYear')}
             </Text>
           </Row>
