@@ -1,7 +1,7 @@
 import { saveBake } from '@/db/bakeRepository';
 import { listDoughChecksOfBake } from '@/db/doughCheckRepository';
 import { saveStoredValue } from '@/db/storedValueRepository';
-import { UPLOAD_CONSENT_KEY } from '@/features/dough-check/uploadConsent';
+import { UPLOAD_CONSENT_KEY } from '@/features/doughCheck/uploadConsent';
 
 import { buildBake, getSaturdayAt } from './fixtures/bakes';
 import { grantPro } from './fixtures/entitlement';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { doughCheckParametersSchema } from '@/features/dough-check/doughCheckNavigation';
-import { DoughCheckScreen } from '@/features/dough-check/DoughCheckScreen';
+import { doughCheckParametersSchema } from '@/features/doughCheck/doughCheckNavigation';
+import { DoughCheckScreen } from '@/features/doughCheck/DoughCheckScreen';
 
 export default function DoughCheckRoute(): ReactNode {
   return <DoughCheckScreen {...doughCheckParametersSchema.parse(useLocalSearchParams())} />;

@@ -20,7 +20,7 @@ beforeEach(() => {
   database = createTestDatabase();
 });
 
-test('reads back a saved recipe unchanged', () => {
+it('reads back a saved recipe unchanged', () => {
   const recipe = buildRecipe({
     title: '桂圓核桃',
     flours: [
@@ -34,21 +34,21 @@ test('reads back a saved recipe unchanged', () => {
   expect(findRecipe(database, 'en', 'recipe-1')).toEqual(recipe);
 });
 
-test('finds a curated recipe in the requested language', () => {
+it('finds a curated recipe in the requested language', () => {
   expect(findRecipe(database, 'zh-Hant', 'same-day-focaccia').title).toBe('當日佛卡夏');
 });
 
-test('returns null for an unknown id', () => {
+it('returns null for an unknown id', () => {
   expect(findRecipe(database, 'en', 'unknown')).toBeNull();
 });
 
-test('lists the most recently updated recipe first', () => {
+it('lists the most recently updated recipe first', () => {
   saveRecipe(database, buildRecipe({ id: 'older', updatedAt: 1000 }), false);
   saveRecipe(database, buildRecipe({ id: 'recent', updatedAt: 2000 }), false);
   expect(listUserRecipes(database).map(({ id }) => id)).toEqual(['recent', 'older']);
 });
 
-test.each([
+it.each([
   ['title', '  '],
   ['title', 'a'.repeat(61)],
   ['flourG', 49],
@@ -65,32 +65,32 @@ test.each([
   expect(countUserRecipes(database)).toBe(0);
 });
 
-test('rejects a sixth recipe on the free tier', () => {
+it('rejects a sixth recipe on the free tier', () => {
   addRecipes(database, 5);
   expect(() => saveRecipe(database, buildRecipe({ id: 'sixth' }), false)).toThrow(FreeLimitError);
   expect(countUserRecipes(database)).toBe(5);
 });
 
-test('accepts a sixth recipe with Pro', () => {
+it('accepts a sixth recipe with Pro', () => {
   addRecipes(database, 5);
   saveRecipe(database, buildRecipe({ id: 'sixth' }), true);
   expect(countUserRecipes(database)).toBe(6);
 });
 
-test('accepts a new recipe at the limit after a deletion', () => {
+it('accepts a new recipe at the limit after a deletion', () => {
   addRecipes(database, 5);
   deleteRecipe(database, 'recipe-3');
   saveRecipe(database, buildRecipe({ id: 'sixth' }), false);
   expect(countUserRecipes(database)).toBe(5);
 });
 
-test('updates an existing recipe beyond the free limit', () => {
+it('updates an existing recipe beyond the free limit', () => {
   addRecipes(database, 7);
   saveRecipe(database, buildRecipe({ id: 'recipe-7', title: 'Renamed' }), false);
   expect(findUserRecipe(database, 'recipe-7').title).toBe('Renamed');
 });
 
-test.each([
+it.each([
   ['edited', () => saveRecipe(database, buildRecipe({ title: 'Renamed', saltPct: 3 }), false)],
   ['deleted', () => deleteRecipe(database, 'recipe-1')],
 ])('leaves a bake unchanged when its recipe is %s', (_description, changeRecipe) => {

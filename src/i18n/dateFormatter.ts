@@ -21,7 +21,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
   uses24HourClock: boolean;

@@ -1,15 +1,11 @@
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { createTestLocalization } from '@test/testLocalization';
 
-import { createLocalization } from './localization';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 const now = Date.parse('2027-01-09T13:10');
 
-function localize(settings = {}, preferences = {}) {
-  return createLocalization({
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    systemPreferences: { languageTags: ['en-GB'], uses24HourClock: true, ...preferences },
-  });
+function createBritishLocalization(settings = {}, preferences = {}) {
+  return createTestLocalization(settings, { languageTags: ['en-GB'], ...preferences });
 }
 
 it.each([
@@ -18,7 +14,10 @@ it.each([
   ['temperature', 24, '75 °F'],
   ['temperatureDifference', 3, '5.4 °F'],
 ])('formats the %s %d as %s in imperial units', (quantity, value, expected) => {
-  const { formatQuantity } = localize({ units: 'imperial', tempScale: 'fahrenheit' });
+  const { formatQuantity } = createBritishLocalization({
+    units: 'imperial',
+    tempScale: 'fahrenheit',
+  });
 
   expect(formatQuantity(quantity, value)).toBe(expected);
 });
@@ -29,11 +28,11 @@ it.each([
   ['temperature', 25.5556, '25.6 °C'],
   ['percent', 77.27, '77.3%'],
 ])('formats the %s %d as %s in metric units', (quantity, value, expected) => {
-  expect(localize().formatQuantity(quantity, value)).toBe(expected);
+  expect(createBritishLocalization().formatQuantity(quantity, value)).toBe(expected);
 });
 
 it('displays a typed 78 °F as 78 °F', () => {
-  const { getDisplayUnit, formatQuantity } = localize({ tempScale: 'fahrenheit' });
+  const { getDisplayUnit, formatQuantity } = createBritishLocalization({ tempScale: 'fahrenheit' });
 
   expect(formatQuantity('temperature', getDisplayUnit('temperature').convertToStored(78))).toBe(
     '78 °F',
@@ -45,7 +44,7 @@ it.each([
   [300, '5 h'],
   [389, '6 h 29 min'],
 ])('formats %d minutes as %s', (minutes, expected) => {
-  expect(localize().formatDuration(minutes)).toBe(expected);
+  expect(createBritishLocalization().formatDuration(minutes)).toBe(expected);
 });
 
 it.each([
@@ -54,7 +53,7 @@ it.each([
   [3 * DAY_MS + 4 * HOUR_MS, '3 d 4 h'],
   [-SECOND_MS, '0 min 0 s'],
 ])('formats a countdown of %d ms as %s', (remainingMs, expected) => {
-  expect(localize().formatCountdown(remainingMs)).toBe(expected);
+  expect(createBritishLocalization().formatCountdown(remainingMs)).toBe(expected);
 });
 
 it.each([
@@ -62,7 +61,7 @@ it.each([
   [5.9 * HOUR_MS, '5 h ago'],
   [3 * DAY_MS, '3 days ago'],
 ])('formats %d ms in the past as %s', (elapsedMs, expected) => {
-  expect(localize().formatTimeAgo(now - elapsedMs, now)).toBe(expected);
+  expect(createBritishLocalization().formatTimeAgo(now - elapsedMs, now)).toBe(expected);
 });
 
 it.each([
@@ -72,19 +71,25 @@ it.each([
   ['2027-01-16T09:00', '16 Jan'],
   ['2026-12-12T09:00', '12 Dec 2026'],
 ])('formats the day of %s as %s', (localTime, expected) => {
-  expect(localize().formatDay(Date.parse(localTime), now)).toBe(expected);
+  expect(createBritishLocalization().formatDay(Date.parse(localTime), now)).toBe(expected);
 });
 
 it('follows a 12-hour system clock', () => {
-  expect(localize({}, { uses24HourClock: false }).formatTime(now)).toMatch(/^1:10\spm$/);
+  expect(createBritishLocalization({}, { uses24HourClock: false }).formatTime(now)).toMatch(
+    /^1:10\spm$/,
+  );
 });
 
 it('uses the Chinese plural for a count of 1', () => {
-  expect(localize({ language: 'zh-Hant' }).t('common.yield.loaf', { count: 1 })).toBe('1 個麵包');
+  expect(
+    createBritishLocalization({ language: 'zh-Hant' }).t('common.yield.loaf', { count: 1 }),
+  ).toBe('1 個麵包');
 });
 
 it('treats interpolated text as text', () => {
   const label = '<b>$t(common.save) {{max}}';
 
-  expect(localize().t('common.field.increase', { label })).toBe(`Increase ${label}`);
+  expect(createBritishLocalization().t('common.field.increase', { label })).toBe(
+    `Increase ${label}`,
+  );
 });

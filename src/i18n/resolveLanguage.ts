@@ -1,17 +1,7 @@
+import { matchLanguage } from '@/domain/language';
 import type { Language } from '@/domain/settings';
 
-const TRADITIONAL_REGIONS = ['tw', 'hk', 'mo'];
-
-function matchLanguage(languageTag: string): Language | null {
-  const [primarySubtag, ...subtags] = languageTag.toLowerCase().split(/[-_]/);
-  if (primarySubtag === 'en') return 'en';
-  if (primarySubtag !== 'zh') return null;
-  if (subtags.includes('hans')) return 'zh-Hans';
-  const isTraditional = subtags.some((tag) => tag === 'hant' || TRADITIONAL_REGIONS.includes(tag));
-  return isTraditional ? 'zh-Hant' : 'zh-Hans';
-}
-
-/** Returns the first supported language in `languageTags`. The script outranks the region. */
+/** Returns the first supported language in `languageTags`. */
 export function resolveLanguage(languageTags: readonly string[]): Language {
   return languageTags.map(matchLanguage).find((language) => language !== null) ?? 'en';
 }

@@ -220,7 +220,7 @@ describe('failure', () => {
     expect(await listPendingTimes(await launchWithBake(services))).toHaveLength(10);
   });
 
-  it('catches up on a retry', async () => {
+  it('schedules the failed reminders on a retry', async () => {
     const services = await launchWithBake();
     services.reminders.failure = new Error('Service unavailable');
     delayBake(services, 'bake-1');

@@ -5,7 +5,7 @@ import type {
 } from '@/domain/doughCheck/contract';
 import type { Language } from '@/domain/settings';
 
-export interface DoughCheckRequest {
+interface DoughCheckRequest {
   photo: Blob;
   fields: DoughCheckFields;
   language: Language;

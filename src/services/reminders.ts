@@ -4,7 +4,7 @@
  */
 export type ReminderPermission = 'granted' | 'inexact' | 'denied' | 'undetermined';
 
-export interface ReminderAction {
+interface ReminderAction {
   id: 'done' | 'delay';
   label: string;
 }
@@ -27,7 +27,7 @@ export interface ReminderEvent {
 }
 
 /** In the background, the system keeps the process alive until the returned promise settles. */
-export type ReminderListener = (event: ReminderEvent) => Promise<void>;
+type ReminderListener = (event: ReminderEvent) => Promise<void>;
 
 export interface Reminders {
   /**

@@ -7,8 +7,8 @@ const TRIGGER = 2;
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 
-/** What the phone holds. Import this module before Notifee, whose own validation then runs on it. */
-export const phone = {
+/** Import this module before Notifee, whose own validation then runs on this state. */
+export const nativeState = {
   /** -1 is not determined, 0 denied and 1 authorised. */
   authorizationStatus: 1,
   allowsExactAlarms: true,
@@ -20,15 +20,16 @@ export const phone = {
   triggers: new Map(),
 };
 
-export function resetPhone() {
-  Object.assign(phone, {
+export function resetNativeState() {
+  Object.assign(nativeState, {
     authorizationStatus: 1,
     allowsExactAlarms: true,
     blockedChannelIds: [],
     initialNotification: null,
     categories: [],
   });
-  for (const map of [phone.channels, phone.displayed, phone.triggers]) map.clear();
+  for (const map of [nativeState.channels, nativeState.displayed, nativeState.triggers])
+    map.clear();
 }
 
 /** Runs a task as Android does without a screen, and resolves when the task does. */
@@ -49,14 +50,14 @@ export function emitForegroundEvent(event) {
 }
 
 async function getSettings() {
-  const android = { alarm: Number(phone.allowsExactAlarms) };
-  return { authorizationStatus: phone.authorizationStatus, android, ios: {} };
+  const android = { alarm: Number(nativeState.allowsExactAlarms) };
+  return { authorizationStatus: nativeState.authorizationStatus, android, ios: {} };
 }
 
 async function cancelNotifications(ids: string[], type?: number) {
   for (const id of ids) {
-    if (type !== TRIGGER) phone.displayed.delete(id);
-    if (type !== DISPLAYED) phone.triggers.delete(id);
+    if (type !== TRIGGER) nativeState.displayed.delete(id);
+    if (type !== DISPLAYED) nativeState.triggers.delete(id);
   }
 }
 
@@ -67,18 +68,19 @@ export const notifeeNative = {
   getNotificationSettings: getSettings,
   requestPermission: jest.fn(getSettings),
   openAlarmPermissionSettings: jest.fn(async () => undefined),
-  getInitialNotification: async () => phone.initialNotification,
-  isChannelBlocked: async (id) => phone.blockedChannelIds.includes(id),
-  createChannel: async (channel) => phone.channels.set(channel.id, channel),
-  setNotificationCategories: async (categories) => (phone.categories = categories),
-  displayNotification: async (notification) => phone.displayed.set(notification.id, notification),
+  getInitialNotification: async () => nativeState.initialNotification,
+  isChannelBlocked: async (id) => nativeState.blockedChannelIds.includes(id),
+  createChannel: async (channel) => nativeState.channels.set(channel.id, channel),
+  setNotificationCategories: async (categories) => (nativeState.categories = categories),
+  displayNotification: async (notification) =>
+    nativeState.displayed.set(notification.id, notification),
   async createTriggerNotification(notification, trigger) {
     // Android stores an exact trigger that it may not set, and reports no error.
     const isExact = EXACT_ALARM_TYPES.includes(trigger.alarmManager?.type);
-    const isArmed = Platform.OS === 'ios' || phone.allowsExactAlarms || !isExact;
-    phone.triggers.set(notification.id, { notification, trigger, isArmed });
+    const isArmed = Platform.OS === 'ios' || nativeState.allowsExactAlarms || !isExact;
+    nativeState.triggers.set(notification.id, { notification, trigger, isArmed });
   },
-  getTriggerNotificationIds: async () => [...phone.triggers.keys()],
+  getTriggerNotificationIds: async () => [...nativeState.triggers.keys()],
   cancelNotification: (id) => cancelNotifications([id]),
   cancelAllNotificationsWithIds: cancelNotifications,
 };

@@ -14,9 +14,9 @@ export function parseRecipeFile(content: Record<string, unknown>): Recipe {
 
 export type RecipeMatch =
   | { type: 'none' }
-  /** The baker has this bread already, under any id. */
+  /** A stored recipe has equal content, under any id. */
   | { type: 'sameContent'; recipe: Recipe }
-  /** The baker has another version of this recipe. */
+  /** A stored recipe has this id and other content. */
   | { type: 'sameId'; recipe: Recipe };
 
 // Parsing drops the id, the source and the time, and puts the keys in the schema's order.

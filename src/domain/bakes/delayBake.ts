@@ -9,7 +9,7 @@ import { isStepOpen, replacePhase } from './steps';
 const DELAY_MINUTES = 30;
 
 const MIN_RETARD_MINUTES = 8 * 60;
-/** A smaller slip is not worth a question. */
+/** Below this, `findRetardShortening` returns null. */
 const MIN_SHORTENING_MINUTES = 10;
 
 /** Moves every current and pending step. A step that has begun keeps its `actualStartAt`. */
@@ -32,7 +32,7 @@ export interface RetardShortening {
 
 /**
  * Returns how far a retard that has not begun can be shortened towards `targetFinishAt`, or null
- * when the bake is not late or the retard has no time to give. `bake` must be advanced.
+ * when the bake is not late or the retard is at its minimum length. `bake` must be advanced.
  */
 export function findRetardShortening(bake: Bake): RetardShortening | null {
   const retard = bake.steps.find(({ kind }) => kind === 'retard');
@@ -60,7 +60,7 @@ export function shortenRetard(storedBake: Bake, now: number): Bake {
   return { ...bake, steps: replacePhase(bake.steps, shortRetard, getStepEndAt(shortRetard)) };
 }
 
-/** Declines the offer to shorten the retard, until the finish time slips again. */
+/** Declines the offer to shorten the retard, until the finish time is delayed again. */
 export function acceptFinishTime(bake: Bake): Bake {
   return { ...bake, targetFinishAt: getFinishAt(bake) };
 }

@@ -33,7 +33,7 @@ describe('markStepDone', () => {
     expect(calculateRealBulkMinutes(bake)).toBe(390);
   });
 
-  it('confirms a due opening task and lets the wait go on', () => {
+  it('confirms a due opening task and leaves the wait running', () => {
     const bake = markKindDone(buildBake(), 'bulk', getSaturdayAt('14:14'));
     expect(getStep(bake, 'bulk')).toMatchObject({
       state: 'current',
@@ -42,7 +42,7 @@ describe('markStepDone', () => {
     expect(getFinishAt(bake)).toBe(getSundayAt('09:00'));
   });
 
-  it('starts a delayed opening task that the baker does after all', () => {
+  it('starts a delayed opening task when it is marked done early', () => {
     const delayed = delayRemainingSteps(buildBake(), getSaturdayAt('14:12'));
     const bake = markKindDone(delayed, 'bulk', getSaturdayAt('14:20'));
     expect(getStep(bake, 'shape').startAt).toBe(getSaturdayAt('19:20'));

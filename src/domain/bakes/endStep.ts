@@ -35,7 +35,7 @@ export function hasOpeningTask(phase: Step): boolean {
 }
 
 /** Closes the current phase and starts the next one now. A next phase without a task has begun. */
-function handOverToNextPhase(bake: Bake, closedPhase: Step, now: number): Bake {
+function advanceToNextPhase(bake: Bake, closedPhase: Step, now: number): Bake {
   const steps = replacePhase(bake.steps, closedPhase, now);
   const nextPhase = findFirstOpenPhase(steps);
   if (!nextPhase || requiresUserAction(nextPhase.kind)) return advanceBake({ ...bake, steps }, now);
@@ -45,11 +45,11 @@ function handOverToNextPhase(bake: Bake, closedPhase: Step, now: number): Bake {
 
 function endPhase(bake: Bake, phase: Step, now: number): Bake {
   const endAt = getStepEndAt(phase);
-  if (now < endAt) return handOverToNextPhase(bake, completeStep(phase, now), now);
+  if (now < endAt) return advanceToNextPhase(bake, completeStep(phase, now), now);
   // A late tap on the last step says nothing about when the bread left the oven.
-  if (phase.kind === 'bake') return handOverToNextPhase(bake, completeStep(phase, endAt), now);
+  if (phase.kind === 'bake') return advanceToNextPhase(bake, completeStep(phase, endAt), now);
   const latePhase = { ...phase, startAt: now - phase.durationMin * MINUTE_MS };
-  return handOverToNextPhase(bake, completeStep(latePhase, now), now);
+  return advanceToNextPhase(bake, completeStep(latePhase, now), now);
 }
 
 /**
@@ -108,7 +108,7 @@ export function skipStep(storedBake: Bake, stepId: string, now: number): Bake {
   if (!isPhase(step)) return { ...bake, steps: updateStep(bake.steps, stepId, skippedStep) };
   const hasBegun = step.actualStartAt !== null;
   if (step.state === 'current' && (hasBegun || step.startAt <= now)) {
-    return handOverToNextPhase(bake, { ...skippedStep, actualEndAt: hasBegun ? now : null }, now);
+    return advanceToNextPhase(bake, { ...skippedStep, actualEndAt: hasBegun ? now : null }, now);
   }
   return advanceBake({ ...bake, steps: replacePhase(bake.steps, skippedStep, step.startAt) }, now);
 }

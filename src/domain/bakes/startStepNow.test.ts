@@ -49,7 +49,7 @@ describe('startStepNow', () => {
     expect(calculateRealBulkMinutes(bake)).toBe(240);
   });
 
-  it('skips the steps that the baker jumps over', () => {
+  it('skips the pending steps before the started one', () => {
     const bake = startKindNow(buildBake(), 'preheat', getSaturdayAt('19:20'));
     expect(getStep(bake, 'retard').state).toBe('skipped');
   });

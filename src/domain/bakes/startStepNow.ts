@@ -34,7 +34,7 @@ function closeStep(step: Step, now: number): Step {
   return completeStep(step, Math.min(getStepEndAt(step), now));
 }
 
-/** The dough went on resting until the baker came back to it. */
+/** When the last completed phase is a wait, sets its `actualEndAt` to `now`. */
 function extendLastWait(earlierSteps: Step[], now: number): Step[] {
   const lastPhase = earlierSteps.filter((step) => isPhase(step) && step.state === 'done').at(-1);
   if (!lastPhase || isTaskStep(lastPhase.kind)) return earlierSteps;

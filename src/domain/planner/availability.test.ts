@@ -6,35 +6,35 @@ import { listUnavailablePeriods } from './availability';
 
 const SATURDAY = { startAt: getSaturdayAt('00:00'), endAt: getSundayAt('00:00') };
 
-test('ends an interval that crosses midnight on the next day', () => {
+it('ends an interval that crosses midnight on the next day', () => {
   const range = { startAt: getSaturdayAt('12:00'), endAt: getSundayAt('12:00') };
   expect(listUnavailablePeriods([SLEEP_INTERVAL], range)).toEqual([
     { kind: 'sleep', startAt: getSaturdayAt('23:00'), endAt: getSundayAt('07:00') },
   ]);
 });
 
-test('includes an interval that started on the previous day', () => {
+it('includes an interval that started on the previous day', () => {
   const fridayNight = { ...SLEEP_INTERVAL, weekdays: [5] };
   expect(listUnavailablePeriods([fridayNight], SATURDAY)).toMatchObject([
     { endAt: getSaturdayAt('07:00') },
   ]);
 });
 
-test('omits an interval on the days that it does not list', () => {
+it('omits an interval on the days that it does not list', () => {
   expect(listUnavailablePeriods([WORK_INTERVAL], SATURDAY)).toEqual([]);
 });
 
-test('covers 24 hours when the start and the end are equal', () => {
+it('covers 24 hours when the start and the end are equal', () => {
   expect(listUnavailablePeriods([ALL_DAY_INTERVAL], SATURDAY)).toMatchObject([SATURDAY]);
 });
 
-test('orders overlapping periods by their start', () => {
+it('orders overlapping periods by their start', () => {
   const evening = { ...WORK_INTERVAL, weekdays: [6], startMinute: 20 * 60, endMinute: 60 };
   const periods = listUnavailablePeriods([SLEEP_INTERVAL, evening], SATURDAY);
   expect(periods.map(({ kind }) => kind)).toEqual(['sleep', 'away', 'sleep']);
 });
 
-test.each([
+it.each([
   ['2027-03-27', 7],
   ['2027-10-30', 9],
 ])('keeps wall-clock hours in the night after %s, which lasts %i hours', (date, expectedHours) => {

@@ -1,6 +1,6 @@
 import { calculateBulkCalibrationFactor } from './bulkCalibration';
 
-test.each([
+it.each([
   ['is null with two samples', [360, 360], null],
   ['is the middle ratio of an odd count', [900, 330, 360], 1.2],
   ['is the mean of the two middle ratios of an even count', [300, 330, 390, 900], 1.2],

@@ -12,11 +12,11 @@ function listConflictKinds(startAt, endAt, now = getSaturdayAt('13:10')) {
   );
 }
 
-test('finds no conflict in the baseline, which spends the night in the fridge', () => {
+it('finds no conflict in the baseline, which spends the night in the fridge', () => {
   expect(listConflictKinds(getSaturdayAt('23:00'), getSundayAt('07:00'))).toEqual([]);
 });
 
-test('marks shaping at 02:59 for the baseline at 21 °C started at 19:30', () => {
+it('marks shaping at 02:59 for the baseline at 21 °C started at 19:30', () => {
   const { input } = buildPlanRequest({ input: { roomTempC: 21 } });
   const steps = calculateSchedule(input, getSaturdayAt('19:30'));
   const night = { kind: 'sleep', startAt: getSaturdayAt('23:00'), endAt: getSundayAt('07:00') };
@@ -26,30 +26,30 @@ test('marks shaping at 02:59 for the baseline at 21 °C started at 19:30', () =>
   ]);
 });
 
-test('marks each fold inside a period', () => {
+it('marks each fold inside a period', () => {
   expect(listConflictKinds(getSaturdayAt('15:00'), getSaturdayAt('16:00'))).toEqual([
     'fold',
     'fold',
   ]);
 });
 
-test('marks a task that runs into a period', () => {
+it('marks a task that runs into a period', () => {
   expect(listConflictKinds(getSaturdayAt('19:20'), getSaturdayAt('19:25'))).toEqual(['shape']);
 });
 
-test('marks taking the bread out', () => {
+it('marks taking the bread out', () => {
   expect(listConflictKinds(getSundayAt('08:30'), getSundayAt('12:00'))).toEqual(['finish']);
 });
 
-test('does not mark the autolyse, which needs no action', () => {
+it('does not mark the autolyse, which needs no action', () => {
   expect(listConflictKinds(getSaturdayAt('13:25'), getSaturdayAt('14:00'))).toEqual([]);
 });
 
-test('allows a task that starts when a period ends', () => {
+it('allows a task that starts when a period ends', () => {
   expect(listConflictKinds(getSundayAt('00:00'), getSundayAt('07:30'))).toEqual([]);
 });
 
-test('ignores the past tasks of a backdated plan', () => {
+it('ignores the past tasks of a backdated plan', () => {
   expect(
     listConflictKinds(getSaturdayAt('13:00'), getSaturdayAt('17:00'), getSaturdayAt('18:00')),
   ).toEqual([]);

@@ -15,27 +15,27 @@ function planBaselineFeeding({ starter, ...overrides } = {}) {
   });
 }
 
-test('feeds one time to peak before bulk starts', () => {
+it('feeds one time to peak before bulk starts', () => {
   expect(planBaselineFeeding().feeding.feedAt).toBe(getSundayAt('09:00'));
 });
 
-test('yields the starter for the dough and 20 g to keep', () => {
+it('yields the starter for the dough and 20 g to keep', () => {
   expect(planBaselineFeeding().feeding).toMatchObject({ seedG: 40, flourG: 40, waterG: 40 });
 });
 
-test('uses the usual ratio and the hydration of the starter', () => {
+it('uses the usual ratio and the hydration of the starter', () => {
   const { feeding } = planBaselineFeeding({ starter: { flourRatio: 2, hydrationPct: 50 } });
   expect(feeding).toMatchObject({ seedG: 30, flourG: 60, waterG: 30 });
 });
 
-test('feeds 1:5:5 at bedtime when that leaves twice the time to peak', () => {
+it('feeds 1:5:5 at bedtime when that leaves twice the time to peak', () => {
   expect(planBaselineFeeding({ bulkStartAt: getSundayAt('09:00') })).toMatchObject({
     feeding: { feedAt: getSaturdayAt('23:00'), seedG: 11, flourG: 55, waterG: 55 },
     movedBefore: 'sleep',
   });
 });
 
-test('moves the feeding before an evening out that overlaps sleep', () => {
+it('moves the feeding before an evening out that overlaps sleep', () => {
   const eveningOut = { ...WORK_INTERVAL, weekdays: [6], startMinute: 20 * 60, endMinute: 0 };
   const unavailableIntervals = [SLEEP_INTERVAL, eveningOut];
   expect(
@@ -46,7 +46,7 @@ test('moves the feeding before an evening out that overlaps sleep', () => {
   });
 });
 
-test('feeds now when bedtime has passed', () => {
+it('feeds now when bedtime has passed', () => {
   const { feeding } = planBaselineFeeding({
     bulkStartAt: getSundayAt('09:00'),
     now: getSaturdayAt('23:30'),
@@ -54,7 +54,7 @@ test('feeds now when bedtime has passed', () => {
   expect(feeding.feedAt).toBe(getSaturdayAt('23:30'));
 });
 
-test('limits the ratio to 1:20:20 when the intervals cover the whole day', () => {
+it('limits the ratio to 1:20:20 when the intervals cover the whole day', () => {
   const { feeding } = planBaselineFeeding({
     unavailableIntervals: [ALL_DAY_INTERVAL],
     starter: { hoursToPeak: 3 },
@@ -62,7 +62,7 @@ test('limits the ratio to 1:20:20 when the intervals cover the whole day', () =>
   expect(feeding).toMatchObject({ seedG: 3, flourG: 60, waterG: 60 });
 });
 
-test('gives the required delay when the starter cannot peak in time', () => {
+it('gives the required delay when the starter cannot peak in time', () => {
   expect(planBaselineFeeding({ bulkStartAt: getSaturdayAt('14:10') })).toEqual({
     status: 'tooLate',
     requiredDelayMs: 4 * HOUR_MS,

@@ -11,7 +11,7 @@ export const RESERVED_STARTER_G = 20;
 /** Grams of flour per gram of seed: 5 in a 1:5:5 feeding. */
 const FLOUR_RATIO_RANGE = { min: 0.5, max: 20 };
 
-export interface StarterProfile {
+interface StarterProfile {
   hydrationPct: number;
   hoursToPeak: number;
   /** The grams of flour per gram of seed at which the starter takes `hoursToPeak`. */

@@ -5,29 +5,29 @@ import { calculateEarliestFinishAt, calculatePlanRange, isFinishUnreachable } fr
 
 const buildFinishRequest = (anchorAt) => buildPlanRequest({ scheduleAnchor: 'finish', anchorAt });
 
-test('works backward from the finish time', () => {
+it('works backward from the finish time', () => {
   expect(calculatePlanRange(buildFinishRequest(getSundayAt('09:00'))).startAt).toBe(
     getSaturdayAt('13:10'),
   );
 });
 
-test('works backward in elapsed time across a clock change', () => {
+it('works backward in elapsed time across a clock change', () => {
   const request = buildFinishRequest(Date.parse('2027-03-28T09:00'));
   expect(calculatePlanRange(request).startAt).toBe(Date.parse('2027-03-27T12:10'));
 });
 
-test('gives the finish of a start in the current minute as the earliest finish', () => {
+it('gives the finish of a start in the current minute as the earliest finish', () => {
   const request = buildPlanRequest({ now: getSaturdayAt('13:10:45') });
   expect(calculateEarliestFinishAt(request)).toBe(getSundayAt('09:00'));
 });
 
-test.each([
+it.each([
   ['08:50', false],
   ['08:49', true],
 ])('a finish on Sunday at %s is unreachable: %s', (time, expected) => {
   expect(isFinishUnreachable(buildFinishRequest(getSundayAt(time)))).toBe(expected);
 });
 
-test('does not treat a backdated start as an unreachable finish', () => {
+it('does not treat a backdated start as an unreachable finish', () => {
   expect(isFinishUnreachable(buildPlanRequest({ anchorAt: getSaturdayAt('08:00') }))).toBe(false);
 });

@@ -38,7 +38,7 @@ export const planValuesSchema = formulaValuesSchema
   });
 
 export type PlanValues = z.infer<typeof planValuesSchema>;
-export type FormulaValues = z.infer<typeof formulaValuesSchema>;
+type FormulaValues = z.infer<typeof formulaValuesSchema>;
 export type RecipeValues = FormulaValues &
   Pick<PlanValues, 'recipeId' | 'baseRecipe' | 'isProofProposed'>;
 

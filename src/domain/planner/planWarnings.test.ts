@@ -5,7 +5,7 @@ import { calculateClockChangeMinutes, findBulkLimit, listOvenClashes } from './p
 describe('listOvenClashes', () => {
   const runningBakes = [buildBake({ id: 'running' })];
 
-  test('gives the oven time of a bake that overlaps', () => {
+  it('gives the oven time of a bake that overlaps', () => {
     expect(
       listOvenClashes(buildBake({ startAt: getSaturdayAt('14:00') }), runningBakes),
     ).toMatchObject([
@@ -13,18 +13,18 @@ describe('listOvenClashes', () => {
     ]);
   });
 
-  test('allows a preheat that starts when the other bread comes out', () => {
+  it('allows a preheat that starts when the other bread comes out', () => {
     expect(listOvenClashes(buildBake({ startAt: getSaturdayAt('14:40') }), runningBakes)).toEqual(
       [],
     );
   });
 
-  test('does not compare a bake with its saved copy', () => {
+  it('does not compare a bake with its saved copy', () => {
     expect(listOvenClashes(buildBake({ id: 'running' }), runningBakes)).toEqual([]);
   });
 });
 
-test.each([
+it.each([
   ['2027-03-27T13:00', '2027-03-28T09:00', 60],
   ['2027-10-30T13:00', '2027-10-31T09:00', -60],
   ['2027-01-09T13:00', '2027-01-10T09:00', 0],
@@ -34,7 +34,7 @@ test.each([
   );
 });
 
-test.each([
+it.each([
   [35, 50, 'min'],
   [24, 20, null],
   [10, 20, 'max'],

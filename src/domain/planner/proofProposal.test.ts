@@ -1,6 +1,6 @@
 import { proposeProof } from './proofProposal';
 
-test.each([
+it.each([
   ['proposes 60 minutes without a retard or a proof', 0, 0, false, 60],
   ['keeps an existing proof without a retard', 0, 90, false, 90],
   ['withdraws its proposal when the retard returns', 12, 60, true, 0],

@@ -103,7 +103,7 @@ function assertForEachOffer(assertOffer) {
   fc.assert(property, { seed: 7, numRuns: 60 });
 }
 
-test('every offered plan makes a valid bake', () => {
+it('every offered plan makes a valid bake', () => {
   assertForEachOffer(({ startAt, input: { roomTempC, strength, ...recipe } }) => {
     expect(bakeSchema.safeParse(buildBake({ startAt, roomTempC, strength, recipe })).success).toBe(
       true,
@@ -111,7 +111,7 @@ test('every offered plan makes a valid bake', () => {
   });
 });
 
-test('no offered plan has a task in sleep or away hours', () => {
+it('no offered plan has a task in sleep or away hours', () => {
   assertForEachOffer(({ request, startAt, input }) => {
     const conflictOffsets = listTaskOffsets(input).filter((offset) =>
       isUnavailableAt(startAt + offset, request.unavailableIntervals),
@@ -120,24 +120,24 @@ test('no offered plan has a task in sleep or away hours', () => {
   });
 });
 
-test('no offered plan starts in the past', () => {
+it('no offered plan starts in the past', () => {
   assertForEachOffer(({ request, startAt }) => expect(startAt).toBeGreaterThanOrEqual(request.now));
 });
 
-test('every offered plan ends when it says', () => {
+it('every offered plan ends when it says', () => {
   assertForEachOffer(({ startAt, endAt, input }) => {
     expect(startAt + calculateTotalMinutes(input) * MINUTE_MS).toBe(endAt);
   });
 });
 
-test('an offered plan keeps the finish time unless the grid has none that does', () => {
+it('an offered plan keeps the finish time unless the grid has none that does', () => {
   assertForEachOffer(({ request, reason, endAt }) => {
     if (request.scheduleAnchor !== 'finish') return;
     expect(endAt === request.anchorAt).toBe(reason !== 'noAlternative');
   });
 });
 
-test('offers the best plans that a brute-force search of the grid finds', () => {
+it('offers the best plans that a brute-force search of the grid finds', () => {
   const property = fc.property(planRequest, (request) => {
     const { input, scheduleAnchor, anchorAt } = request;
     const ownStartAt =

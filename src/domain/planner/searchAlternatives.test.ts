@@ -11,14 +11,14 @@ import { findFasterPlan, findNearestPlan, searchAlternatives } from './searchAlt
 describe('searchAlternatives', () => {
   const eveningStart = { input: { roomTempC: 21 }, anchorAt: getSaturdayAt('19:30') };
 
-  test('offers an earlier start, and less starter for the same start, at 21 °C and 19:30', () => {
+  it('offers an earlier start, and less starter for the same start, at 21 °C and 19:30', () => {
     expect(searchAlternatives(buildPlanRequest(eveningStart))).toMatchObject([
       { startAt: getSaturdayAt('15:00'), starterPct: 20, retardHours: 12 },
       { startAt: getSaturdayAt('19:30'), starterPct: 5, retardHours: 11.5 },
     ]);
   });
 
-  test('moves the start to the next morning when an earlier one has passed', () => {
+  it('moves the start to the next morning when an earlier one has passed', () => {
     const [best] = searchAlternatives(
       buildPlanRequest({ ...eveningStart, now: getSaturdayAt('19:30') }),
     );
@@ -29,7 +29,7 @@ describe('searchAlternatives', () => {
     });
   });
 
-  test('changes only the retard when that is enough', () => {
+  it('changes only the retard when that is enough', () => {
     const [best] = searchAlternatives(buildPlanRequest({ input: { retardHours: 10 } }));
     expect(best).toMatchObject({
       startAt: getSaturdayAt('13:10'),
@@ -38,7 +38,7 @@ describe('searchAlternatives', () => {
     });
   });
 
-  test('keeps the finish time and lets the start follow', () => {
+  it('keeps the finish time and lets the start follow', () => {
     const anchorAt = Date.parse('2027-01-11T15:00');
     expect(
       searchAlternatives(buildPlanRequest({ scheduleAnchor: 'finish', anchorAt }))[0],
@@ -49,7 +49,7 @@ describe('searchAlternatives', () => {
     });
   });
 
-  test('avoids away hours', () => {
+  it('avoids away hours', () => {
     const saturdayAfternoon = {
       ...WORK_INTERVAL,
       weekdays: [6],
@@ -60,7 +60,7 @@ describe('searchAlternatives', () => {
     expect(searchAlternatives(request)[0].startAt).toBe(getSaturdayAt('15:10'));
   });
 
-  test('adds no retard to a plan without one', () => {
+  it('adds no retard to a plan without one', () => {
     const request = buildPlanRequest({
       ...eveningStart,
       input: { retardHours: 0, proofMinutes: 60 },
@@ -70,7 +70,7 @@ describe('searchAlternatives', () => {
     );
   });
 
-  test('offers nothing when the intervals cover the whole day', () => {
+  it('offers nothing when the intervals cover the whole day', () => {
     expect(
       searchAlternatives(buildPlanRequest({ unavailableIntervals: [ALL_DAY_INTERVAL] })),
     ).toEqual([]);
@@ -82,7 +82,7 @@ describe('searchAlternatives with a start that has passed', () => {
     searchAlternatives(request).filter(({ startAt }) => startAt === request.anchorAt);
   const eveningStart = { input: { roomTempC: 21 }, anchorAt: getSaturdayAt('19:30') };
 
-  test('changes only the retard of a dough that is already mixed', () => {
+  it('changes only the retard of a dough that is already mixed', () => {
     const request = buildPlanRequest({ input: { retardHours: 10 }, now: getSaturdayAt('15:00') });
     expect(searchAlternatives(request)[0]).toMatchObject({
       startAt: getSaturdayAt('13:10'),
@@ -91,17 +91,17 @@ describe('searchAlternatives with a start that has passed', () => {
     });
   });
 
-  test('offers less starter before bulk starts', () => {
+  it('offers less starter before bulk starts', () => {
     const request = buildPlanRequest({ ...eveningStart, now: getSaturdayAt('19:32') });
     expect(listKeptStarts(request)).toMatchObject([{ starterPct: 5, retardHours: 11.5 }]);
   });
 
-  test('offers no other starter once bulk has started', () => {
+  it('offers no other starter once bulk has started', () => {
     const request = buildPlanRequest({ ...eveningStart, now: getSaturdayAt('21:00') });
     expect(listKeptStarts(request)).toEqual([]);
   });
 
-  test('ignores the tasks that are over', () => {
+  it('ignores the tasks that are over', () => {
     const request = buildPlanRequest({
       input: { retardHours: 14 },
       anchorAt: getSaturdayAt('05:00'),
@@ -110,7 +110,7 @@ describe('searchAlternatives with a start that has passed', () => {
     expect(listKeptStarts(request)).toMatchObject([{ starterPct: 20, retardHours: 10 }]);
   });
 
-  test('moves no preheat into the past', () => {
+  it('moves no preheat into the past', () => {
     const request = buildPlanRequest({ input: { retardHours: 10 }, now: getSundayAt('05:20') });
     expect(listKeptStarts(request)).toMatchObject([{ retardHours: 11.5 }]);
   });
@@ -120,7 +120,7 @@ describe('findFasterPlan', () => {
   const buildFinishRequest = (anchorAt, now) =>
     buildPlanRequest({ scheduleAnchor: 'finish', anchorAt, now });
 
-  test('shortens the retard to reach the finish time', () => {
+  it('shortens the retard to reach the finish time', () => {
     expect(
       findFasterPlan(buildFinishRequest(getSundayAt('09:00'), getSaturdayAt('15:00'))),
     ).toMatchObject({
@@ -130,7 +130,7 @@ describe('findFasterPlan', () => {
     });
   });
 
-  test('replaces the retard with a room proof for bread on the same day', () => {
+  it('replaces the retard with a room proof for bread on the same day', () => {
     expect(
       findFasterPlan(buildFinishRequest(getSaturdayAt('19:00'), getSaturdayAt('09:00'))),
     ).toMatchObject({
@@ -140,7 +140,7 @@ describe('findFasterPlan', () => {
     });
   });
 
-  test('returns null when no dough is fast enough', () => {
+  it('returns null when no dough is fast enough', () => {
     expect(
       findFasterPlan(buildFinishRequest(getSaturdayAt('15:00'), getSaturdayAt('13:10'))),
     ).toBeNull();
@@ -148,7 +148,7 @@ describe('findFasterPlan', () => {
 });
 
 describe('findNearestPlan', () => {
-  test('moves a finish whose preheat falls in sleep hours to the first possible time', () => {
+  it('moves a finish whose preheat falls in sleep hours to the first possible time', () => {
     const request = buildPlanRequest({
       scheduleAnchor: 'finish',
       anchorAt: Date.parse('2027-01-11T07:30'),
@@ -160,7 +160,7 @@ describe('findNearestPlan', () => {
     });
   });
 
-  test('returns null when the intervals cover the whole day', () => {
+  it('returns null when the intervals cover the whole day', () => {
     expect(
       findNearestPlan(buildPlanRequest({ unavailableIntervals: [ALL_DAY_INTERVAL] })),
     ).toBeNull();

@@ -1,6 +1,6 @@
 import { calculateWaterTemperature } from './waterTemperature';
 
-test.each([
+it.each([
   [24, 24, 24, false],
   [21, 25, 37, false],
   [18, 26, 40, true],

@@ -10,7 +10,7 @@ import {
 } from './recipeEditing';
 
 describe('flour blend', () => {
-  test('takes an added flour’s 10% from the largest share', () => {
+  it('takes an added flour’s 10% from the largest share', () => {
     expect(
       addFlourShare([
         { type: 'rye', pct: 30 },
@@ -23,11 +23,11 @@ describe('flour blend', () => {
     ]);
   });
 
-  test('gives an added flour the share that the blend lacks', () => {
+  it('gives an added flour the share that the blend lacks', () => {
     expect(addFlourShare([{ type: 'bread', pct: 75 }]).map(({ pct }) => pct)).toEqual([75, 25]);
   });
 
-  test('sets the only remaining flour to 100%, even when its share is not a number', () => {
+  it('sets the only remaining flour to 100%, even when its share is not a number', () => {
     const flours = [
       { type: 'rye', pct: NaN },
       { type: 'bread', pct: 70 },
@@ -35,7 +35,7 @@ describe('flour blend', () => {
     expect(removeFlourShare(flours, 1)).toEqual([{ type: 'rye', pct: 100 }]);
   });
 
-  test('counts an empty share as 0', () => {
+  it('counts an empty share as 0', () => {
     expect(
       calculateBlendTotalPct([
         { type: 'rye', pct: null },
@@ -44,7 +44,7 @@ describe('flour blend', () => {
     ).toBe(70);
   });
 
-  test('stays valid through any sequence of additions and removals', () => {
+  it('stays valid through any sequence of additions and removals', () => {
     fc.assert(
       fc.property(
         fc.array(fc.option(fc.nat(), { freq: 2 }), { maxLength: 8 }),
@@ -65,12 +65,12 @@ describe('flour blend', () => {
 });
 
 describe('getAppearanceForCategory', () => {
-  test('replaces the previous category’s default', () => {
+  it('replaces the previous category’s default', () => {
     const { appearance } = DEFAULT_RECIPE_CONTENT;
     expect(getAppearanceForCategory(appearance, 'country', 'focaccia').shape).toBe('slab');
   });
 
-  test('keeps a chosen appearance', () => {
+  it('keeps a chosen appearance', () => {
     const appearance = { shape: 'ring', crust: 'dark', topping: 'oats' };
     expect(getAppearanceForCategory(appearance, 'country', 'focaccia')).toBe(appearance);
   });
@@ -79,11 +79,11 @@ describe('getAppearanceForCategory', () => {
 describe('createCopyTitle', () => {
   const formatTitle = (title) => `${title} (copy)`;
 
-  test('keeps a short title whole', () => {
+  it('keeps a short title whole', () => {
     expect(createCopyTitle('Miche', formatTitle)).toBe('Miche (copy)');
   });
 
-  test('truncates to 60 code points without splitting a surrogate pair', () => {
+  it('truncates to 60 code points without splitting a surrogate pair', () => {
     expect(createCopyTitle('𩜠'.repeat(60), formatTitle)).toBe(`${'𩜠'.repeat(53)} (copy)`);
   });
 });

@@ -16,7 +16,7 @@ function searchIds(searchIndex, query, category = null) {
   return searchRecipes(searchIndex, { query, category }).map(({ id }) => id);
 }
 
-test.each([
+it.each([
   ['case', 'BORODINSKY', 'borodinsky'],
   ['accents', 'gruyere fic', 'cheese-ficelles'],
   ['a stroke through a letter', 'rugbrod', 'rugbrod'],
@@ -27,31 +27,31 @@ test.each([
   expect(searchIds(englishIndex, query)).toEqual([expectedId]);
 });
 
-test('matches an extra that the title does not name', () => {
+it('matches an extra that the title does not name', () => {
   expect(searchIds(englishIndex, 'rosemary')).toContain('same-day-focaccia');
 });
 
-test('matches a flour that the title does not name', () => {
+it('matches a flour that the title does not name', () => {
   expect(searchIds(englishIndex, 'rye flour')).toContain('borodinsky');
 });
 
-test('matches part of a Chinese title', () => {
+it('matches part of a Chinese title', () => {
   expect(searchIds(chineseIndex, '紫薯')).toEqual(['purple-sweet-potato-loaf']);
 });
 
-test('ranks a title match before an ingredient match', () => {
+it('ranks a title match before an ingredient match', () => {
   expect(searchIds(englishIndex, 'olive')[0]).toBe('olive-lemon-focaccia');
 });
 
-test('combines the query with the category', () => {
+it('combines the query with the category', () => {
   expect(searchIds(englishIndex, 'walnut', 'rye')).toEqual(['raisin-walnut-rye']);
 });
 
-test('returns every recipe for a blank query', () => {
+it('returns every recipe for a blank query', () => {
   expect(searchIds(englishIndex, '  ')).toHaveLength(60);
 });
 
-test('never gains a match when the query is extended', () => {
+it('never gains a match when the query is extended', () => {
   fc.assert(
     fc.property(fc.string({ maxLength: 2 }), fc.string({ maxLength: 2 }), (prefix, suffix) => {
       expect(searchIds(englishIndex, prefix)).toEqual(

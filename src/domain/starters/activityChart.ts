@@ -28,7 +28,7 @@ export interface ChartOptions {
   height: number;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   feeding: Feeding;
   x: number;
   y: number;

@@ -35,7 +35,7 @@ async function confirmAndDeleteAll(services: Services): Promise<void> {
   });
   if (answer === 'backUp') runFileAction(() => shareBackup(services));
   if (answer !== 'delete') return;
-  // This settles a pending Undo, which would otherwise bring a record back.
+  // Expires the toast, whose Undo would otherwise restore a record.
   showToast(null);
   deleteAllData(services);
   // Deleting the settings may have changed the language.

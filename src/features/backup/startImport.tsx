@@ -73,7 +73,7 @@ export async function startImport(services: Services): Promise<void> {
   if (!file) return;
   const localization = getLocalization();
   const { t } = localization;
-  // This settles a pending Undo, which would otherwise act on records that the import has changed.
+  // Expires the toast, whose Undo would otherwise act on records that the import has changed.
   showToast(null);
   try {
     const content = await runWithProgress(services, t('backup.progress.reading'), (report) =>

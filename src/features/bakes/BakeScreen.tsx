@@ -6,7 +6,7 @@ import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { Bake } from '@/domain/bakes/bake';
 import { getBakeFocus, type BakeFocus } from '@/domain/bakes/bakeFocus';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
-import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
+import { DoughCheckHistory } from '@/features/doughCheck/DoughCheckHistory';
 import { openBakeLog, openLogBake } from '@/features/journal/journalNavigation';
 import { openPlan } from '@/features/planner/plannerNavigation';
 import { ReminderBanner } from '@/features/reminders/ReminderBanner';

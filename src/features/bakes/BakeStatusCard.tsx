@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Bake } from '@/domain/bakes/bake';
 import { canCheckDough, type BakeFocus } from '@/domain/bakes/bakeFocus';
-import { CheckDoughButton } from '@/features/dough-check/CheckDoughButton';
+import { CheckDoughButton } from '@/features/doughCheck/CheckDoughButton';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';

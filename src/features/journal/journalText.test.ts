@@ -1,19 +1,11 @@
-import { createFakeSystem } from '@test/fakes/fakeSystem';
 import { buildBakeLog } from '@test/fixtures/bakeLogs';
-
-import { getLocalization } from '@/i18n/localization';
-import { loadSettings } from '@/state/settingsStore';
+import { createTestLocalization } from '@test/testLocalization';
 
 import { describeComparison, formatDifference } from './journalText';
 
-function createLocalization(settings = {}) {
-  loadSettings(createFakeSystem().preferences, settings);
-  return getLocalization();
-}
-
 function describeChanges(changes, settings = {}) {
   const pair = { earlier: buildBakeLog(), later: buildBakeLog(changes) };
-  return describeComparison(createLocalization(settings), pair);
+  return describeComparison(createTestLocalization(settings), pair);
 }
 
 it.each([
@@ -52,11 +44,11 @@ it.each([
   ['crumbRating', 0, 'Same'],
   ['roomTempC', 0.01, 'Same'],
 ])('formats a %s difference of %s as %s', (field, difference, expected) => {
-  expect(formatDifference(createLocalization(), field, difference)).toBe(expected);
+  expect(formatDifference(createTestLocalization(), field, difference)).toBe(expected);
 });
 
 it('converts a temperature difference without the 32 °F offset', () => {
-  expect(formatDifference(createLocalization({ tempScale: 'fahrenheit' }), 'roomTempC', 5)).toBe(
-    '+9 °F',
-  );
+  expect(
+    formatDifference(createTestLocalization({ tempScale: 'fahrenheit' }), 'roomTempC', 5),
+  ).toBe('+9 °F');
 });

@@ -1,12 +1,11 @@
 import { buildBakeLog } from '@test/fixtures/bakeLogs';
 import { buildBake, buildFinishedBake, getSaturdayAt } from '@test/fixtures/bakes';
 import { buildFeeding, buildStarter } from '@test/fixtures/starters';
-import { createTestServices, TEST_NOW } from '@test/testServices';
+import { createTestLocalization } from '@test/testLocalization';
+import { TEST_NOW } from '@test/testServices';
 
 import { delayRemainingSteps } from '@/domain/bakes/delayBake';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { DAY_MS } from '@/domain/time';
-import { createLocalization } from '@/i18n/localization';
 
 import { createBakePdf } from './bakePdf';
 import { renderDocument } from './pageParts';
@@ -15,11 +14,8 @@ import { createStarterPdf } from './starterPdf';
 const MARKUP = '<img src=x onerror="go()">&';
 const ESCAPED_MARKUP = '&#60;img src=x onerror=&#34;go()&#34;&#62;&#38;';
 
-function render(createContent, settings = {}) {
-  const localization = createLocalization({
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    systemPreferences: createTestServices().system.getPreferences(),
-  });
+function renderPdf(createContent, settings = {}) {
+  const localization = createTestLocalization(settings);
   const page = { width: 595, height: 842, margin: 34 };
   const html = renderDocument(localization, createContent(localization), { page, now: TEST_NOW });
   const text = html.replace(/<style>[^<]*|<[^>]*>/g, ' ').replace(/\s+/g, ' ');
@@ -30,11 +26,16 @@ function renderBake(
   { bake = buildFinishedBake(), bakeLog = buildBakeLog(), photos = [] },
   settings,
 ) {
-  return render((localization) => createBakePdf(localization, { bake, bakeLog }, photos), settings);
+  return renderPdf(
+    (localization) => createBakePdf(localization, { bake, bakeLog }, photos),
+    settings,
+  );
 }
 
 function renderStarter({ starter = buildStarter(), feedings = [buildFeeding()] }) {
-  return render((localization) => createStarterPdf(localization, { starter, feedings }, TEST_NOW));
+  return renderPdf((localization) =>
+    createStarterPdf(localization, { starter, feedings }, TEST_NOW),
+  );
 }
 
 describe('the PDF of a bake', () => {

@@ -24,7 +24,7 @@ describe('a plan at 21 °C started at 19:30', () => {
     return services;
   }
 
-  test('marks its conflicts before the search runs', async () => {
+  it('marks its conflicts before the search runs', async () => {
     await openEveningPlan();
 
     expect(screen.getByRole('button', { name: /2 tasks while you sleep/ })).toBeVisible();
@@ -32,7 +32,7 @@ describe('a plan at 21 °C started at 19:30', () => {
     expect(screen.queryByText('Plans that fit your day')).toBeNull();
   });
 
-  test('takes an alternative with one tap', async () => {
+  it('takes an alternative with one tap', async () => {
     await openEveningPlan();
     await advanceTimers(SEARCH_DEBOUNCE_MS);
     await press(/^5% starter, not 20%\s11.5 h in the fridge, not 12 h/);
@@ -41,7 +41,7 @@ describe('a plan at 21 °C started at 19:30', () => {
     expect(screen.getByRole('button', { name: /Nothing to do while you sleep/ })).toBeVisible();
   });
 
-  test('returns on Undo', async () => {
+  it('returns on Undo', async () => {
     await openEveningPlan();
     await advanceTimers(SEARCH_DEBOUNCE_MS);
     await press(/^Start 11 h 30 min later/);
@@ -51,7 +51,7 @@ describe('a plan at 21 °C started at 19:30', () => {
     expect(screen.getByLabelText('Cold retard')).toHaveDisplayValue('12');
   });
 
-  test('can start in spite of its conflicts', async () => {
+  it('can start in spite of its conflicts', async () => {
     const { database } = await openEveningPlan();
     await press('Start');
 
@@ -59,14 +59,14 @@ describe('a plan at 21 °C started at 19:30', () => {
   });
 });
 
-test('says so when no plan fits', async () => {
+it('says so when no plan fits', async () => {
   await openPlanAt('2027-01-09T13:10', [ALL_DAY_INTERVAL]);
   await advanceTimers(SEARCH_DEBOUNCE_MS);
 
   expect(screen.getByText('No nearby plan fits your hours')).toBeVisible();
 });
 
-test('offers the nearest finish time when the oven steps fall in sleep hours', async () => {
+it('offers the nearest finish time when the oven steps fall in sleep hours', async () => {
   const { dateTimePicker } = await openPlanAt('2027-01-08T18:00');
   await press('Finish at', 'radio');
   dateTimePicker.open.mockResolvedValueOnce(getSundayAt('07:30'));
@@ -77,7 +77,7 @@ test('offers the nearest finish time when the oven steps fall in sleep hours', a
   expect(screen.getByRole('button', { name: /^Out of the oven, Sun 08:30/ })).toBeVisible();
 });
 
-test('says when the clocks change during the plan', async () => {
+it('says when the clocks change during the plan', async () => {
   await openPlanAt('2027-03-27T13:10');
 
   expect(screen.getByText(/The clocks go forward 1 h/)).toBeVisible();
@@ -93,7 +93,7 @@ describe('Finish at Sunday 09:00', () => {
     return services;
   }
 
-  test('plans a start on Saturday at 13:10', async () => {
+  it('plans a start on Saturday at 13:10', async () => {
     const { database } = await chooseFinish('2027-01-08T18:00');
     await press('Start');
 
@@ -103,7 +103,7 @@ describe('Finish at Sunday 09:00', () => {
     });
   });
 
-  test('gives the reason and the earliest finish when that start has passed', async () => {
+  it('gives the reason and the earliest finish when that start has passed', async () => {
     await chooseFinish('2027-01-09T15:00');
 
     expect(
@@ -112,7 +112,7 @@ describe('Finish at Sunday 09:00', () => {
     expect(screen.getByRole('button', { name: /^Earliest finish: Sun 10:50/ })).toBeVisible();
   });
 
-  test('offers a faster plan that is on time', async () => {
+  it('offers a faster plan that is on time', async () => {
     const { database } = await chooseFinish('2027-01-09T15:00');
     await press(/10 h in the fridge, not 12 h/);
     await press('Start');
@@ -123,7 +123,7 @@ describe('Finish at Sunday 09:00', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['Start now, ready Sun 10:50', '15:00'],
     ['I’ve already mixed it', '13:10'],
   ])('asks before a start in the past, and "%s" starts at %s', async (answer, expectedTime) => {
@@ -142,7 +142,7 @@ describe('sleep and away hours', () => {
     return services;
   }
 
-  test('update the plan that opened them', async () => {
+  it('update the plan that opened them', async () => {
     await openPlanAt('2027-01-09T13:10');
     await press(/Nothing to do while you sleep/);
     await press('Add away hours');
@@ -152,7 +152,7 @@ describe('sleep and away hours', () => {
     expect(screen.getByRole('button', { name: /3 tasks while you’re out/ })).toBeVisible();
   });
 
-  test('save a new bedtime', async () => {
+  it('save a new bedtime', async () => {
     const { dateTimePicker } = await openEditorFromSettings();
     dateTimePicker.open.mockResolvedValueOnce(getSaturdayAt('00:30'));
     await press('Bedtime, 23:00');
@@ -160,14 +160,14 @@ describe('sleep and away hours', () => {
     expect(getSettings().unavailableIntervals).toEqual([{ ...SLEEP_INTERVAL, startMinute: 30 }]);
   });
 
-  test('save a deselected weekday', async () => {
+  it('save a deselected weekday', async () => {
     await openEditorFromSettings();
     await press('Sat', 'checkbox');
 
     expect(getSettings().unavailableIntervals[0].weekdays).toEqual([0, 1, 2, 3, 4, 5]);
   });
 
-  test('restore a removed interval on Undo', async () => {
+  it('restore a removed interval on Undo', async () => {
     await openEditorFromSettings();
     await press('Add away hours');
     await press('Remove Sleep 23:00–07:00');

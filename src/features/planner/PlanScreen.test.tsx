@@ -20,7 +20,7 @@ async function chooseStart(services, startAt) {
 }
 
 describe('Start', () => {
-  test('starts the baseline now and opens the bake, two taps from launch', async () => {
+  it('starts the baseline now and opens the bake, two taps from launch', async () => {
     const { database } = await renderApp();
     await press('Plan a bake');
     await press('Start');
@@ -34,7 +34,7 @@ describe('Start', () => {
     expect(screen).toHavePathname(`/bakes/${bake.id}`);
   });
 
-  test('uses the time of the tap when the sheet has been open for a while', async () => {
+  it('uses the time of the tap when the sheet has been open for a while', async () => {
     const services = await openPlan();
     await setClock(services, '2027-01-09T13:42:30');
     await press('Start');
@@ -42,7 +42,7 @@ describe('Start', () => {
     expect(findLatestBake(services.database).startAt).toBe(getSaturdayAt('13:42'));
   });
 
-  test('makes one bake on a double tap', async () => {
+  it('makes one bake on a double tap', async () => {
     const { database } = await openPlan();
     fireEvent.press(screen.getByRole('button', { name: 'Start' }));
     await press('Start');
@@ -50,7 +50,7 @@ describe('Start', () => {
     expect(listBakes(database)).toHaveLength(1);
   });
 
-  test('asks for notification permission the first time', async () => {
+  it('asks for notification permission the first time', async () => {
     const { reminders } = await openPlan();
     reminders.permission = 'undetermined';
     await press('Start');
@@ -58,7 +58,7 @@ describe('Start', () => {
     expect(reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  test('reports a failed write and keeps the typed values', async () => {
+  it('reports a failed write and keeps the typed values', async () => {
     const { database } = await openPlan();
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     await fillField('Hydration', '80');
@@ -69,7 +69,7 @@ describe('Start', () => {
     expect(screen.getByLabelText('Hydration')).toHaveDisplayValue('80');
   });
 
-  test('refuses a start more than 24 hours ago', async () => {
+  it('refuses a start more than 24 hours ago', async () => {
     const services = await openPlan();
     await chooseStart(services, Date.parse('2027-01-08T13:09'));
     await press('Start');
@@ -78,7 +78,7 @@ describe('Start', () => {
     expect(listBakes(services.database)).toEqual([]);
   });
 
-  test('says that a bake backdated past its finish is over', async () => {
+  it('says that a bake backdated past its finish is over', async () => {
     const services = await openPlan();
     await chooseStart(services, Date.parse('2027-01-08T14:00'));
     await press('Start');
@@ -86,7 +86,7 @@ describe('Start', () => {
     expect(screen.getByText('Saved as a finished bake')).toBeVisible();
   });
 
-  test('accepts a start within the last 24 hours', async () => {
+  it('accepts a start within the last 24 hours', async () => {
     const services = await openPlan();
     await chooseStart(services, getSaturdayAt('12:00'));
     await press('Start');
@@ -97,20 +97,17 @@ describe('Start', () => {
 });
 
 describe('fields', () => {
-  test.each(['', 'abc', '120'])(
-    'hydration "%s" shows the range and starts nothing',
-    async (text) => {
-      const { database } = await openPlan();
-      await fillField('Hydration', text);
-      await press('Start');
+  it.each(['', 'abc', '120'])('hydration "%s" shows the range and starts nothing', async (text) => {
+    const { database } = await openPlan();
+    await fillField('Hydration', text);
+    await press('Start');
 
-      expect(screen.getByText('Enter 50% to 100%')).toBeVisible();
-      expect(screen.getByLabelText('Hydration')).toHaveDisplayValue(text);
-      expect(listBakes(database)).toEqual([]);
-    },
-  );
+    expect(screen.getByText('Enter 50% to 100%')).toBeVisible();
+    expect(screen.getByLabelText('Hydration')).toHaveDisplayValue(text);
+    expect(listBakes(database)).toEqual([]);
+  });
 
-  test('update the preview while another field is invalid', async () => {
+  it('update the preview while another field is invalid', async () => {
     await openPlan();
     await fillField('Hydration', '7');
     await fillField('Room', '21');
@@ -118,7 +115,7 @@ describe('fields', () => {
     expect(screen.getByLabelText('Bulk fermentation, 14:10, 6 h 29 min')).toBeVisible();
   });
 
-  test('propose a room proof when the retard is 0', async () => {
+  it('propose a room proof when the retard is 0', async () => {
     await openPlan();
     await fillField('Cold retard', '0');
 
@@ -126,7 +123,7 @@ describe('fields', () => {
     expect(screen.getByText(/added a 60 min room proof/)).toBeVisible();
   });
 
-  test.each([
+  it.each([
     ['29', /sours faster than it rises/],
     ['10', /capped bulk at 14 h/],
   ])('show a note for a room at %s °C', async (text, note) => {
@@ -136,14 +133,14 @@ describe('fields', () => {
     expect(screen.getByText(note)).toBeVisible();
   });
 
-  test('give the water temperature for a chosen dough temperature', async () => {
+  it('give the water temperature for a chosen dough temperature', async () => {
     await openPlan();
     await fillField('Dough temperature', '26');
 
     expect(screen.getByText('Use water at 32 °C')).toBeVisible();
   });
 
-  test('under More options change the steps', async () => {
+  it('under More options change the steps', async () => {
     await openPlan();
     await press(/^More options/);
     await fillField('Folds', '0');
@@ -151,7 +148,7 @@ describe('fields', () => {
     expect(screen.queryByLabelText(/^Fold 1/)).toBeNull();
   });
 
-  test('scale by loaves', async () => {
+  it('scale by loaves', async () => {
     await openPlan();
     await press(/^Scale by loaves/);
     await fillField('How many', '3');
@@ -162,7 +159,7 @@ describe('fields', () => {
     expect(screen.getByText('3 loaves · 1,801 g of dough')).toBeVisible();
   });
 
-  test('are not discarded without a question', async () => {
+  it('are not discarded without a question', async () => {
     await renderApp();
     await press('Plan a bake');
     await press('Strong', 'radio');
@@ -173,7 +170,7 @@ describe('fields', () => {
 });
 
 describe('recipe', () => {
-  test('is chosen by searching', async () => {
+  it('is chosen by searching', async () => {
     const { database } = await openPlan();
     await press(/^Recipe: Sourdough loaf/);
     await fillField('Search recipes or ingredients', 'same-day foc');
@@ -186,13 +183,13 @@ describe('recipe', () => {
     });
   });
 
-  test('takes its flour weight from the link', async () => {
+  it('takes its flour weight from the link', async () => {
     await openPlan(undefined, '/plan?recipeId=country-loaf&flourG=1000');
 
     expect(screen.getByText('2 loaves · 1,970 g of dough')).toBeVisible();
   });
 
-  test('falls back to a plain loaf when the link is invalid', async () => {
+  it('falls back to a plain loaf when the link is invalid', async () => {
     await openPlan(undefined, '/plan?recipeId=deleted&flourG=abc');
 
     expect(screen.getByText(/That recipe is no longer here/)).toBeVisible();
@@ -203,14 +200,14 @@ describe('recipe', () => {
 describe('starter', () => {
   const withHealthyStarter = (database) => insertStarter(database, {}, [{}]);
 
-  test('gives its strength from its score', async () => {
+  it('gives its strength from its score', async () => {
     await openPlan(withHealthyStarter);
 
     expect(screen.getByRole('radio', { name: 'Strong' })).toBeChecked();
     expect(screen.getByLabelText('Bulk fermentation, 14:10, 4 h 15 min')).toBeVisible();
   });
 
-  test('can have its strength overridden', async () => {
+  it('can have its strength overridden', async () => {
     const { database } = await openPlan(withHealthyStarter);
     await press('Weak', 'radio');
     await press('Start');
@@ -218,7 +215,7 @@ describe('starter', () => {
     expect(findLatestBake(database)).toMatchObject({ starterId: 'starter-1', strength: 'weak' });
   });
 
-  test('without rise data asks for the strength, with weak preselected when it is overdue', async () => {
+  it('without rise data asks for the strength, with weak preselected when it is overdue', async () => {
     const feeding = { fedAt: Date.parse('2027-01-06T08:00'), riseRatio: null, hoursToPeak: null };
     await openPlan((database) => insertStarter(database, {}, [feeding]));
 
@@ -226,7 +223,7 @@ describe('starter', () => {
     expect(screen.getByRole('radio', { name: 'Weak' })).toBeChecked();
   });
 
-  test('gets a feeding that peaks when bulk starts', async () => {
+  it('gets a feeding that peaks when bulk starts', async () => {
     const services = await openPlan(withHealthyStarter);
     await chooseStart(services, getSundayAt('13:00'));
     await press('Feed for this bake', 'switch');
@@ -241,7 +238,7 @@ describe('starter', () => {
     });
   });
 
-  test('offers a later start when a feeding is too late', async () => {
+  it('offers a later start when a feeding is too late', async () => {
     await openPlan(withHealthyStarter);
     await press('Feed for this bake', 'switch');
     await press('Feed now, start later');
@@ -252,7 +249,7 @@ describe('starter', () => {
 });
 
 describe('earlier bakes', () => {
-  test('supply the room temperature and the starter', async () => {
+  it('supply the room temperature and the starter', async () => {
     await openPlan((database) => {
       insertStarter(database);
       insertStarter(database, { id: 'starter-2', name: 'Rye' });
@@ -263,7 +260,7 @@ describe('earlier bakes', () => {
     expect(screen.getByRole('radio', { name: 'Rye' })).toBeChecked();
   });
 
-  test('can be baked again with the same values and their notes', async () => {
+  it('can be baked again with the same values and their notes', async () => {
     const bake = { recipe: { hydrationPct: 82 } };
     const log = { hydrationPct: 82, notes: 'Bake it darker.' };
     await openPlan(
@@ -275,7 +272,7 @@ describe('earlier bakes', () => {
     expect(screen.getByText('Bake it darker.')).toBeVisible();
   });
 
-  test('change bulk only once Your pace is on', async () => {
+  it('change bulk only once Your pace is on', async () => {
     await openPlan((database) => {
       for (const daysAgo of [2, 4, 6]) insertLoggedBake(database, { daysAgo, realBulkMin: 360 });
     });
@@ -286,7 +283,7 @@ describe('earlier bakes', () => {
     expect(screen.getByText('6 h 0 min')).toBeVisible();
   });
 
-  test('that need the oven at the same time get a warning', async () => {
+  it('that need the oven at the same time get a warning', async () => {
     await openPlan((database) => saveBake(database, buildBake()));
 
     expect(screen.getByText('Country loaf needs it from Sun 07:30 to 09:00.')).toBeVisible();

@@ -19,34 +19,34 @@ function queryButton(name) {
 }
 
 describe('list', () => {
-  test('narrows to the recipes that match the query', async () => {
+  it('narrows to the recipes that match the query', async () => {
     await renderWithRecipes(0, '/recipes');
     await fillField(SEARCH_LABEL, 'jalapeno');
     expect(queryButton('Cheddar and jalapeño loaf')).toBeOnTheScreen();
     expect(queryButton('Country loaf')).toBeNull();
   });
 
-  test('narrows to a category', async () => {
+  it('narrows to a category', async () => {
     await renderWithRecipes(0, '/recipes');
     await press('Rye', 'radio');
     expect(screen.getByText('12 recipes')).toBeOnTheScreen();
   });
 
-  test('clears a filter that matches nothing', async () => {
+  it('clears a filter that matches nothing', async () => {
     await renderWithRecipes(0, '/recipes');
     await fillField(SEARCH_LABEL, 'croissant');
     await press('Show all recipes');
     expect(screen.getByText('60 recipes')).toBeOnTheScreen();
   });
 
-  test('offers the matches in the other collection', async () => {
+  it('offers the matches in the other collection', async () => {
     await renderWithRecipes(2, '/recipes');
     await fillField(SEARCH_LABEL, 'recipe 2');
     await press('Show 1 match in Mine');
     expect(queryButton('Recipe 2')).toBeOnTheScreen();
   });
 
-  test('opens on Curated without parsing the rows of Mine', async () => {
+  it('opens on Curated without parsing the rows of Mine', async () => {
     const services = createTestServices();
     addRecipes(services.database, 2);
     services.database.orm.run("UPDATE recipes SET category = 'invalid'");
@@ -54,20 +54,20 @@ describe('list', () => {
     expect(screen.getByRole('radio', { name: 'Mine · 2 of 5' })).toBeOnTheScreen();
   });
 
-  test('shows no limit with Pro', async () => {
+  it('shows no limit with Pro', async () => {
     await renderWithRecipes(6, '/recipes', grantPro(createTestServices()));
     await press('Mine · 6', 'radio');
     expect(queryButton('See Pro')).toBeNull();
   });
 
-  test('opens the file picker to import', async () => {
+  it('opens the file picker to import', async () => {
     const { files } = await renderWithRecipes(0, '/recipes');
     await press(/^Mine/, 'radio');
     await press('Import a recipe file');
     expect(files.pickFile).toHaveBeenCalledTimes(1);
   });
 
-  test('suggests two first bakes on an empty Today', async () => {
+  it('suggests two first bakes on an empty Today', async () => {
     await renderWithRecipes(0, '/');
     expect(queryButton('Country loaf')).toBeOnTheScreen();
     expect(queryButton('Same-day focaccia')).toBeOnTheScreen();
@@ -75,14 +75,14 @@ describe('list', () => {
 });
 
 describe('detail', () => {
-  test('scales the weights and the yield', async () => {
+  it('scales the weights and the yield', async () => {
     await renderWithRecipes(1, '/recipes/recipe-1');
     await press('2×', 'radio');
     expect(screen.getByText('750 g')).toBeOnTheScreen();
     expect(screen.getByText('2 loaves')).toBeOnTheScreen();
   });
 
-  test('starts a bake of the scaled recipe in two taps', async () => {
+  it('starts a bake of the scaled recipe in two taps', async () => {
     const { database } = await renderWithRecipes(0, '/recipes/country-loaf');
     await fillField('Total flour', '800');
     await press('Start bake');
@@ -92,7 +92,7 @@ describe('detail', () => {
     ]);
   });
 
-  test('does not open a plan for a flour weight out of range', async () => {
+  it('does not open a plan for a flour weight out of range', async () => {
     await renderWithRecipes(1, '/recipes/recipe-1');
     await fillField('Total flour', '9');
     await press('Start bake');
@@ -100,20 +100,20 @@ describe('detail', () => {
     expect(queryButton('Start')).toBeNull();
   });
 
-  test('offers neither Edit nor Delete for a curated recipe', async () => {
+  it('offers neither Edit nor Delete for a curated recipe', async () => {
     await renderWithRecipes(0, '/recipes/country-loaf');
     expect(queryButton('Edit')).toBeNull();
     expect(queryButton('More actions')).toBeNull();
   });
 
-  test('shows the editable copy after saving a curated recipe', async () => {
+  it('shows the editable copy after saving a curated recipe', async () => {
     const { database } = await renderWithRecipes(0, '/recipes/country-loaf');
     await press('Save to Mine');
     expect(listUserRecipes(database)).toMatchObject([{ title: 'Country loaf', source: 'user' }]);
     expect(queryButton('Edit')).toBeOnTheScreen();
   });
 
-  test('saves one copy on a double tap', async () => {
+  it('saves one copy on a double tap', async () => {
     const { database } = await renderWithRecipes(0, '/recipes/country-loaf');
     const button = queryButton('Save to Mine');
     fireEvent.press(button);
@@ -122,20 +122,20 @@ describe('detail', () => {
     expect(countUserRecipes(database)).toBe(1);
   });
 
-  test('opens the paywall for a copy at the free limit', async () => {
+  it('opens the paywall for a copy at the free limit', async () => {
     await renderWithRecipes(5, '/recipes/country-loaf');
     await press('Save to Mine');
     expect(screen.getByRole('heading', { name: 'Ovenward Pro' })).toBeOnTheScreen();
   });
 
-  test('marks a duplicate in its title', async () => {
+  it('marks a duplicate in its title', async () => {
     await renderWithRecipes(1, '/recipes/recipe-1');
     await press('More actions');
     await press('Duplicate');
     expect(screen.getByRole('heading', { name: 'Recipe 1 (copy)' })).toBeOnTheScreen();
   });
 
-  test('adds a recipe when a duplicate is duplicated', async () => {
+  it('adds a recipe when a duplicate is duplicated', async () => {
     const { database } = await renderWithRecipes(1, '/recipes/recipe-1');
     await press('More actions');
     await press('Duplicate');
@@ -144,7 +144,7 @@ describe('detail', () => {
     expect(countUserRecipes(database)).toBe(3);
   });
 
-  test('restores a deleted recipe on Undo', async () => {
+  it('restores a deleted recipe on Undo', async () => {
     const { database } = await renderWithRecipes(1, '/recipes/recipe-1');
     const expectedRecipes = listUserRecipes(database);
     await press('More actions');
@@ -154,7 +154,7 @@ describe('detail', () => {
     expect(listUserRecipes(database)).toEqual(expectedRecipes);
   });
 
-  test('shares the scaled weights as text', async () => {
+  it('shares the scaled weights as text', async () => {
     const { sharing } = await renderWithRecipes(1, '/recipes/recipe-1');
     await press('0.5×', 'radio');
     await press('Share');
@@ -162,14 +162,14 @@ describe('detail', () => {
     expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Bread flour: 250 g'));
   });
 
-  test('shares a JSON file', async () => {
+  it('shares a JSON file', async () => {
     const { sharing } = await renderWithRecipes(1, '/recipes/recipe-1');
     await press('Share');
     await press(/^Share as a file/);
     expect(sharing.shareFile.mock.calls[0][0].name).toMatch(/\.json$/);
   });
 
-  test('explains an unknown id', async () => {
+  it('explains an unknown id', async () => {
     await renderWithRecipes(0, '/recipes/unknown');
     expect(screen.getByRole('heading', { name: 'This recipe is gone' })).toBeOnTheScreen();
   });

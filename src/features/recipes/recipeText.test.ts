@@ -1,21 +1,16 @@
-import { createFakeSystem } from '@test/fakes/fakeSystem';
 import { buildRecipe } from '@test/fixtures/recipes';
+import { createTestLocalization } from '@test/testLocalization';
 
 import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { createLocalization } from '@/i18n/localization';
 
 import { formatRecipeText } from './recipeText';
 
 function formatText(recipe, settings = {}) {
-  const localization = createLocalization({
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    systemPreferences: createFakeSystem().preferences,
-  });
+  const localization = createTestLocalization(settings);
   return formatRecipeText(localization, recipe);
 }
 
-test('lists the ingredients, the timing and the numbered method', () => {
+it('lists the ingredients, the timing and the numbered method', () => {
   const recipe = buildRecipe({
     description: 'For toast & jam',
     extras: [{ name: 'Sesame', grams: 20, placement: 'topping' }],
@@ -46,23 +41,23 @@ Method
 Shared from Ovenward`);
 });
 
-test('omits the heading of an empty method', () => {
+it('omits the heading of an empty method', () => {
   expect(formatText(buildRecipe())).not.toContain('Method');
 });
 
-test('converts weights to ounces', () => {
+it('converts weights to ounces', () => {
   expect(formatText(buildRecipe(), { units: 'imperial' })).toContain('Bread flour: 17.6 oz');
 });
 
-test('converts temperatures to Fahrenheit', () => {
+it('converts temperatures to Fahrenheit', () => {
   expect(formatText(buildRecipe(), { tempScale: 'fahrenheit' })).toContain('45 min · 473 °F');
 });
 
-test('says when a dough is not folded', () => {
+it('says when a dough is not folded', () => {
   expect(formatText(buildRecipe({ foldSets: 0 }))).toContain('5 h · 24 °C · No folds');
 });
 
-test('uses Chinese labels, units and punctuation', () => {
+it('uses Chinese labels, units and punctuation', () => {
   const recipe = findCuratedRecipe('zh-Hant', 'country-loaf');
   expect(formatText(recipe, { language: 'zh-Hant' })).toContain('水：375 克 · 75%');
 });

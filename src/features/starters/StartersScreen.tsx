@@ -47,7 +47,7 @@ export function StartersScreen(): ReactNode {
   const featuredEntry = activeEntries.find(({ access }) => access === 'writable');
   const otherEntries = activeEntries.filter((entry) => entry !== featuredEntry);
   const archivedStarters = entries.map(({ starter }) => starter).filter(({ archived }) => archived);
-  const beginAdding = (): void => runAction(() => beginAddingStarter(services));
+  const openNewStarterForm = (): void => runAction(() => beginAddingStarter(services));
 
   return (
     <TabScreen>
@@ -59,7 +59,7 @@ export function StartersScreen(): ReactNode {
               ? t('starters.list.noStarters')
               : t('starters.list.starterCount', { count: activeEntries.length })
           }
-          addAction={{ label: t('starters.list.add'), onPress: beginAdding }}
+          addAction={{ label: t('starters.list.add'), onPress: openNewStarterForm }}
         />
         {featuredEntry ? (
           <FeaturedStarter starter={featuredEntry.starter} />
@@ -68,7 +68,7 @@ export function StartersScreen(): ReactNode {
             illustration={<JarIllustration phase="unfed" size={148} />}
             title={t('starters.list.emptyTitle')}
             message={t('starters.list.emptyMessage')}
-            primaryAction={{ label: t('starters.list.addStarter'), onPress: beginAdding }}
+            primaryAction={{ label: t('starters.list.addStarter'), onPress: openNewStarterForm }}
           />
         )}
         {entries.length === 0 && <PhaseGuide />}

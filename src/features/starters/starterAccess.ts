@@ -8,7 +8,7 @@ import { getIsPro, useIsPro } from '@/state/entitlementStore';
 import { getSettings, useSetting } from '@/state/settingsStore';
 
 /** `readOnly` is an unarchived starter beyond the free limit. */
-export type StarterAccess = 'writable' | 'readOnly' | 'archived';
+type StarterAccess = 'writable' | 'readOnly' | 'archived';
 
 export interface StarterEntry {
   starter: Starter;

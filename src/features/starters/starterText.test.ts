@@ -1,16 +1,12 @@
 import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { buildFeeding } from '@test/fixtures/starters';
+import { createTestLocalization } from '@test/testLocalization';
 
-import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { getStarterStatus } from '@/domain/starters/starterStatus';
-import { createLocalization } from '@/i18n/localization';
 
 import { describeReadiness, formatFeedingRatio } from './starterText';
 
-const localization = createLocalization({
-  settings: DEFAULT_SETTINGS,
-  systemPreferences: { languageTags: ['en-GB'], uses24HourClock: true },
-});
+const localization = createTestLocalization({}, { languageTags: ['en-GB'] });
 
 function getReadinessMessage(feedings, now: number) {
   return describeReadiness(localization, getStarterStatus(feedings, now), now).message;

@@ -112,7 +112,7 @@ describe('a running bake', () => {
     expect((await getContent(services)).summary).toBe('Preheat to 245 °C · Now');
   });
 
-  it('gives way to the invitation when it is cancelled', async () => {
+  it('is replaced by the invitation when it is cancelled', async () => {
     const services = launchWithBake(getSaturdayAt('17:00'));
     changeBake(services, 'bake-1', cancelBake);
     expect((await getPublication(services)).timeline).toMatchObject([

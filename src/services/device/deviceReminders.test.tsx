@@ -2,8 +2,8 @@ import {
   emitBackgroundEvent,
   emitForegroundEvent,
   notifeeNative,
-  phone,
-  resetPhone,
+  nativeState,
+  resetNativeState,
 } from '@test/fakes/fakeNotifeeNative';
 import { Platform } from 'react-native';
 
@@ -32,13 +32,13 @@ const listener = jest.fn(async () => undefined);
 reminders.onEvent(listener);
 
 beforeEach(() => {
-  resetPhone();
+  resetNativeState();
   listener.mockClear();
 });
 
 async function scheduleReminder(title = 'Fold 1 of 4') {
   await reminders.schedule('step-1', AT, title, DETAILS);
-  return phone.triggers.get(`reminder:${NOTIFICATION_ID}`);
+  return nativeState.triggers.get(`reminder:${NOTIFICATION_ID}`);
 }
 
 async function buildEvent(type: number, actionId = 'default') {
@@ -61,11 +61,11 @@ it('lists a scheduled reminder under the id that it returned', async () => {
 it('cancels a reminder', async () => {
   await scheduleReminder();
   await reminders.cancel(NOTIFICATION_ID);
-  expect(phone.triggers.size).toBe(0);
+  expect(nativeState.triggers.size).toBe(0);
 });
 
 it('leaves the countdown out of the pending reminders', async () => {
-  phone.triggers.set('countdown', {});
+  nativeState.triggers.set('countdown', {});
   expect(await reminders.listPendingIds()).toEqual([]);
 });
 
@@ -74,7 +74,7 @@ it('returns null for a time that has passed, for which Notifee throws', async ()
 });
 
 it('returns null when permission is denied', async () => {
-  phone.authorizationStatus = 0;
+  nativeState.authorizationStatus = 0;
   expect(await reminders.schedule('step-1', AT, 'Fold 1 of 4', DETAILS)).toBeNull();
 });
 
@@ -103,7 +103,7 @@ if (Platform.OS === 'ios') {
 
   it('registers actions that open the app', async () => {
     const { notification } = await scheduleReminder();
-    expect(phone.categories).toMatchObject([
+    expect(nativeState.categories).toMatchObject([
       {
         id: notification.ios.categoryId,
         actions: [
@@ -117,7 +117,7 @@ if (Platform.OS === 'ios') {
   it('keeps the actions when a reminder without any follows', async () => {
     await scheduleReminder();
     await reminders.schedule('starter-1', AT, 'Juniper is hungry', { ...DETAILS, actions: [] });
-    expect(phone.categories[0].actions).toHaveLength(2);
+    expect(nativeState.categories[0].actions).toHaveLength(2);
   });
 
   it('opens the bake after an action', async () => {
@@ -126,13 +126,13 @@ if (Platform.OS === 'ios') {
   });
 
   it('reports a permission that was never requested', async () => {
-    phone.authorizationStatus = -1;
+    nativeState.authorizationStatus = -1;
     expect(await reminders.permissionStatus()).toBe('undetermined');
   });
 } else {
   it('uses a channel that makes a sound, and opens the app on a tap', async () => {
     const { android } = (await scheduleReminder()).notification;
-    expect(phone.channels.get(android.channelId)).toMatchObject({
+    expect(nativeState.channels.get(android.channelId)).toMatchObject({
       sound: 'default',
       importance: 4,
     });
@@ -144,7 +144,7 @@ if (Platform.OS === 'ios') {
   });
 
   it('falls back to an inexact alarm when exact alarms are denied', async () => {
-    phone.allowsExactAlarms = false;
+    nativeState.allowsExactAlarms = false;
     expect(await scheduleReminder()).toMatchObject({
       isArmed: true,
       trigger: { alarmManager: { type: 1 } },
@@ -152,12 +152,12 @@ if (Platform.OS === 'ios') {
   });
 
   it('reports denied exact alarms', async () => {
-    phone.allowsExactAlarms = false;
+    nativeState.allowsExactAlarms = false;
     expect(await reminders.permissionStatus()).toBe('inexact');
   });
 
   it('reports a blocked channel as denied', async () => {
-    phone.blockedChannelIds = ['reminders'];
+    nativeState.blockedChannelIds = ['reminders'];
     expect(await reminders.permissionStatus()).toBe('denied');
   });
 
@@ -182,14 +182,14 @@ if (Platform.OS === 'ios') {
   });
 
   it('reports the tap that launched the app', async () => {
-    phone.initialNotification = (await buildEvent(PRESS)).detail;
+    nativeState.initialNotification = (await buildEvent(PRESS)).detail;
     createDeviceReminders();
     await new Promise(setImmediate);
     expect(listEventTypes()).toEqual(['open']);
   });
 
   it('ignores the old notification of a relaunch from the recent apps', async () => {
-    phone.initialNotification = { notification: (await scheduleReminder()).notification };
+    nativeState.initialNotification = { notification: (await scheduleReminder()).notification };
     createDeviceReminders();
     await new Promise(setImmediate);
     expect(listener).not.toHaveBeenCalled();

@@ -107,7 +107,7 @@ export function createDeviceReminders(): Reminders {
       });
       return;
     }
-    // Registering replaces all categories, so a reminder without actions must leave them alone.
+    // Registering replaces all categories, so a reminder without actions must not register.
     if (details.actions.length === 0) return;
     const id = getCategoryId(details);
     // iOS does not reliably deliver a background action to an app that it has terminated.

@@ -1,7 +1,7 @@
 import {
   emitBackgroundEvent,
-  phone,
-  resetPhone,
+  nativeState,
+  resetNativeState,
   runHeadlessTask,
 } from '@test/fakes/fakeNotifeeNative';
 import { buildBake, getSaturdayAt } from '@test/fixtures/bakes';
@@ -54,7 +54,7 @@ beforeEach(() => {
   jest.spyOn(Date, 'now').mockReturnValue(getSaturdayAt('17:00'));
   Object.assign(mockIos, { activities: [], areActivitiesEnabled: true, startCount: 0 });
   AppState.currentState = 'active';
-  resetPhone();
+  resetNativeState();
 });
 
 async function publishOnce(overrides = {}) {
@@ -218,8 +218,8 @@ if (Platform.OS === 'ios') {
 
   it('shows a silent ongoing chronometer that is removed before it passes zero', async () => {
     await publishOnce();
-    expect(phone.channels.get('countdown').sound).toBeUndefined();
-    expect(phone.displayed.get('countdown').android).toMatchObject({
+    expect(nativeState.channels.get('countdown').sound).toBeUndefined();
+    expect(nativeState.displayed.get('countdown').android).toMatchObject({
       ongoing: true,
       showChronometer: true,
       chronometerDirection: 'down',
@@ -229,9 +229,9 @@ if (Platform.OS === 'ios') {
   });
 
   it.each([true, false])('schedules the next entry when exact alarms are %s', async (isAllowed) => {
-    phone.allowsExactAlarms = isAllowed;
+    nativeState.allowsExactAlarms = isAllowed;
     await publishOnce();
-    expect(phone.triggers.get('countdown')).toMatchObject({
+    expect(nativeState.triggers.get('countdown')).toMatchObject({
       isArmed: true,
       trigger: { timestamp: getSaturdayAt('19:10') },
       notification: { title: 'Shape · Country loaf' },
@@ -241,8 +241,8 @@ if (Platform.OS === 'ios') {
   it('asks for a publication after the scheduled entry shows, and not after its own', async () => {
     const listener = jest.fn();
     (await publishOnce()).onRefreshRequest(listener);
-    const scheduledNotification = phone.triggers.get('countdown').notification;
-    for (const notification of [phone.displayed.get('countdown'), scheduledNotification]) {
+    const scheduledNotification = nativeState.triggers.get('countdown').notification;
+    for (const notification of [nativeState.displayed.get('countdown'), scheduledNotification]) {
       await emitBackgroundEvent({ type: 3, detail: { notification } });
     }
     expect(listener).toHaveBeenCalledTimes(1);
@@ -254,7 +254,7 @@ if (Platform.OS === 'ios') {
     await publishOnce();
     await emitBackgroundEvent({
       type: 1,
-      detail: { notification: phone.displayed.get('countdown') },
+      detail: { notification: nativeState.displayed.get('countdown') },
     });
     expect(listener.mock.lastCall).toMatchObject([{ type: 'open', link: '/bakes/bake-1' }]);
   });
@@ -265,11 +265,11 @@ if (Platform.OS === 'ios') {
   ])('removes the countdown when %s', async (_reason, overrides) => {
     const widgets = await publishOnce();
     await widgets.publish(buildPublication(overrides));
-    expect([phone.displayed.size, phone.triggers.size]).toEqual([0, 0]);
+    expect([nativeState.displayed.size, nativeState.triggers.size]).toEqual([0, 0]);
   });
 
   it('reports a blocked countdown channel', async () => {
-    phone.blockedChannelIds = ['countdown'];
+    nativeState.blockedChannelIds = ['countdown'];
     expect(await createDeviceWidgets().publish(buildPublication())).toEqual({
       isLiveCountdownBlocked: true,
     });

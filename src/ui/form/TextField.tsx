@@ -9,7 +9,7 @@ import { TextBox, type TextBoxProps } from './TextBox';
 
 interface TextFieldProps<Values extends FieldValues> extends Pick<
   TextBoxProps,
-  'label' | 'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize'
+  'label' | 'placeholder' | 'multiline' | 'autoCapitalize'
 > {
   control: Control<Values>;
   name: FieldPath<Values>;

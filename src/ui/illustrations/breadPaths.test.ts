@@ -19,20 +19,20 @@ function isValidSegment(segment) {
 }
 
 // A browser skips malformed path data, but the native parsers throw.
-test('produces well-formed path data for every shape and topping', () => {
+it('produces well-formed path data for every shape and topping', () => {
   const segments = drawings.flat().flatMap(({ d }) => d.split(/(?=[a-z])/i));
   expect(segments.filter((segment) => !isValidSegment(segment))).toEqual([]);
 });
 
-test('draws every bread with at most 10 paths', () => {
+it('draws every bread with at most 10 paths', () => {
   expect(Math.max(...drawings.map((paths) => paths.length))).toBeLessThanOrEqual(10);
 });
 
-test('draws every shape and topping differently', () => {
+it('draws every shape and topping differently', () => {
   expect(new Set(drawings.map((paths) => JSON.stringify(paths))).size).toBe(13 * 16);
 });
 
-test('gives at least 90% of adjacent curated recipes different tile colours', () => {
+it('gives at least 90% of adjacent curated recipes different tile colours', () => {
   const colors = listCuratedRecipes('en').map(({ appearance }) => getTileColor(appearance));
   const repeatCount = colors.filter((color, index) => color === colors[index - 1]).length;
   expect(repeatCount / (colors.length - 1)).toBeLessThanOrEqual(0.1);

@@ -12,7 +12,7 @@ export const CSV_KINDS = ['feedings', 'bakes', 'bakeLogs', 'recipes'] as const;
 export type CsvKind = (typeof CSV_KINDS)[number];
 export type CsvCell = string | number | null;
 
-export interface CsvColumn<Row> {
+interface CsvColumn<Row> {
   header: string;
   getCell: (row: Row) => CsvCell;
 }

@@ -8,12 +8,11 @@ import {
   ignoreProgress,
 } from '@test/fixtures/backup';
 import { buildRecipe } from '@test/fixtures/recipes';
+import { createTestLocalization } from '@test/testLocalization';
 import { createTestServices } from '@test/testServices';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { serializeRecipeFile } from '@/domain/backup/recipeFile';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { createLocalization } from '@/i18n/localization';
 
 import { readImportFile } from './readImportFile';
 import { describeRejection } from './rejectionText';
@@ -41,10 +40,7 @@ function getRejection(content) {
 }
 
 async function getMessage(content, settings = {}) {
-  const localization = createLocalization({
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    systemPreferences: createTestServices().system.getPreferences(),
-  });
+  const localization = createTestLocalization(settings);
   return describeRejection(localization, await getRejection(content));
 }
 

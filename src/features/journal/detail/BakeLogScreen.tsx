@@ -12,7 +12,7 @@ import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import type { BakeLog } from '@/domain/journal/bakeLog';
 import { RATING_FIELDS, type RatingField } from '@/domain/journal/comparison';
 import { openBake } from '@/features/bakes/bakeNavigation';
-import { DoughCheckHistory } from '@/features/dough-check/DoughCheckHistory';
+import { DoughCheckHistory } from '@/features/doughCheck/DoughCheckHistory';
 import { exportBakePdf } from '@/features/pdf/exportPdf';
 import { openPlan } from '@/features/planner/plannerNavigation';
 import { useLocalization } from '@/i18n/localization';

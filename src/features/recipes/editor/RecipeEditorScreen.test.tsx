@@ -30,13 +30,13 @@ async function renderNewRecipe(recipeCount = 0) {
   return services;
 }
 
-test('shows a new recipe in Mine after saving', async () => {
+it('shows a new recipe in Mine after saving', async () => {
   await renderNewRecipe();
   await press('Save recipe');
   expect(screen.getByRole('button', { name: 'Sunday loaf' })).toBeOnTheScreen();
 });
 
-test('saves once and closes only the editor on a double tap', async () => {
+it('saves once and closes only the editor on a double tap', async () => {
   const { database } = await renderNewRecipe();
   const button = screen.getByRole('button', { name: 'Save recipe' });
   fireEvent.press(button);
@@ -46,7 +46,7 @@ test('saves once and closes only the editor on a double tap', async () => {
   expect(screen.getByRole('heading', { name: 'Recipes' })).toBeOnTheScreen();
 });
 
-test('saves every text, number and choice field', async () => {
+it('saves every text, number and choice field', async () => {
   const services = await renderEditor();
   const textByLabel = {
     Title: ' Tray bake ',
@@ -95,19 +95,19 @@ test('saves every text, number and choice field', async () => {
   );
 });
 
-test('changes no stored value when saving in ounces and Fahrenheit', async () => {
+it('changes no stored value when saving in ounces and Fahrenheit', async () => {
   const extras = [{ name: 'Seeds', grams: 33, placement: 'dough' }];
   const services = await renderEditor({ extras }, { units: 'imperial', tempScale: 'fahrenheit' });
   expect(await saveAndRead(services)).toEqual(buildRecipe({ extras, updatedAt: TEST_NOW }));
 });
 
-test('updates the weights while typing', async () => {
+it('updates the weights while typing', async () => {
   await renderNewRecipe();
   await fillField('Hydration', '80');
   expect(screen.getByText('400 g')).toBeOnTheScreen();
 });
 
-test('requires a title', async () => {
+it('requires a title', async () => {
   const services = await renderEditor();
   await fillField('Title', '  ');
   expect((await saveAndRead(services)).title).toBe('Weekend loaf');
@@ -121,7 +121,7 @@ describe('flour blend', () => {
     { type: 'spelt', pct: 10 },
   ];
 
-  test('saves an added flour', async () => {
+  it('saves an added flour', async () => {
     const services = await renderEditor();
     await press('Add a flour');
     await press(/^Flour 2/);
@@ -132,7 +132,7 @@ describe('flour blend', () => {
     ]);
   });
 
-  test('keeps the total at 100% when a flour is removed', async () => {
+  it('keeps the total at 100% when a flour is removed', async () => {
     const services = await renderEditor({ flours });
     await press('Remove flour 2');
     expect((await saveAndRead(services)).flours).toEqual([
@@ -141,14 +141,14 @@ describe('flour blend', () => {
     ]);
   });
 
-  test('saves a single flour after the others are removed', async () => {
+  it('saves a single flour after the others are removed', async () => {
     const services = await renderEditor({ flours });
     await press('Remove flour 1');
     await press('Remove flour 2');
     expect((await saveAndRead(services)).flours).toEqual([{ type: 'rye', pct: 100 }]);
   });
 
-  test('rejects shares that do not sum to 100%', async () => {
+  it('rejects shares that do not sum to 100%', async () => {
     const services = await renderEditor({ flours });
     await fillField('Share 2', '35');
     expect((await saveAndRead(services)).flours).toEqual(flours);
@@ -157,7 +157,7 @@ describe('flour blend', () => {
 });
 
 describe('extras', () => {
-  test('saves an added topping', async () => {
+  it('saves an added topping', async () => {
     const services = await renderEditor();
     await press('Add an extra');
     await fillField('Extra 1', 'Sesame');
@@ -168,7 +168,7 @@ describe('extras', () => {
     ]);
   });
 
-  test('rejects an extra without a weight', async () => {
+  it('rejects an extra without a weight', async () => {
     const services = await renderEditor();
     await press('Add an extra');
     await fillField('Extra 1', 'Sesame');
@@ -176,7 +176,7 @@ describe('extras', () => {
     expect(screen.getByRole('alert', { name: 'Enter 0.1 g to 5,000 g' })).toBeOnTheScreen();
   });
 
-  test('removes only the chosen extra', async () => {
+  it('removes only the chosen extra', async () => {
     const honey = { name: 'Honey', grams: 25, placement: 'dough' };
     const oats = { name: 'Oats', grams: 15, placement: 'topping' };
     const services = await renderEditor({ extras: [honey, oats] });
@@ -185,7 +185,7 @@ describe('extras', () => {
   });
 });
 
-test('saves the chosen illustration', async () => {
+it('saves the chosen illustration', async () => {
   const services = await renderEditor();
   await press(/^Change picture/);
   await press('Plait', 'radio');
@@ -199,20 +199,20 @@ test('saves the chosen illustration', async () => {
   });
 });
 
-test('asks before discarding changes', async () => {
+it('asks before discarding changes', async () => {
   await renderNewRecipe();
   await press('Close');
   expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
 });
 
-test('keeps the typed recipe when the paywall is declined', async () => {
+it('keeps the typed recipe when the paywall is declined', async () => {
   await renderNewRecipe(5);
   await press('Save recipe');
   await press('Close');
   expect(screen.getByDisplayValue('Sunday loaf')).toBeOnTheScreen();
 });
 
-test('completes the save after a purchase', async () => {
+it('completes the save after a purchase', async () => {
   const { database } = await renderNewRecipe(5);
   await press('Save recipe');
   await press('Subscribe');
@@ -220,7 +220,7 @@ test('completes the save after a purchase', async () => {
   expect(screen.getByRole('button', { name: 'Sunday loaf' })).toBeOnTheScreen();
 });
 
-test('keeps the typed recipe and reports a failed write', async () => {
+it('keeps the typed recipe and reports a failed write', async () => {
   const { database } = await renderNewRecipe();
   const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   database.orm.run('PRAGMA query_only = ON');
@@ -230,7 +230,7 @@ test('keeps the typed recipe and reports a failed write', async () => {
   expect(screen.getByDisplayValue('Sunday loaf')).toBeOnTheScreen();
 });
 
-test('does not edit a curated recipe', async () => {
+it('does not edit a curated recipe', async () => {
   await renderApp(createTestServices(), '/edit-recipe?recipeId=country-loaf');
   expect(screen.queryByRole('button', { name: 'Save recipe' })).toBeNull();
 });

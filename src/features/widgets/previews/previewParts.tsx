@@ -110,7 +110,7 @@ interface WallpaperProps {
   children: ReactNode;
 }
 
-/** A piece of a phone's screen behind a preview. */
+/** The background of a preview. */
 export function Wallpaper({ color, content, children }: WallpaperProps): ReactNode {
   const { t } = useLocalization();
   const { colors } = useTheme();

@@ -72,7 +72,7 @@ export function useDoughCheckFlow({
     }, failureMessage);
   }
 
-  async function analyze(check: DoughCheck): Promise<void> {
+  async function analyzeCheck(check: DoughCheck): Promise<void> {
     setIsAnalyzing(true);
     const newFailure = await analyzeDoughCheck(services, check);
     setFailure(newFailure);
@@ -92,7 +92,7 @@ export function useDoughCheckFlow({
     setDoughCheckId(check.id);
     setIsRetaking(false);
     if (doughCheck) removeDoughCheck(services, doughCheck);
-    await analyze(check);
+    await analyzeCheck(check);
   }
 
   useRecoveredPhotos(returnPath, (uris) =>
@@ -112,7 +112,7 @@ export function useDoughCheckFlow({
       }, t('journal.photos.addFailed')),
     retry: () =>
       runExclusively(async () => {
-        if (doughCheck && (await requestUploadPermission(database))) await analyze(doughCheck);
+        if (doughCheck && (await requestUploadPermission(database))) await analyzeCheck(doughCheck);
       }),
     retake: () => setIsRetaking(true),
   };
