@@ -4,12 +4,11 @@ import type { Bake } from '@/domain/bakes/bake';
 import { createBake } from '@/domain/bakes/createBake';
 import type { BakeLog, Photo } from '@/domain/journal/bakeLog';
 import { createBakeLogFromBake } from '@/domain/journal/bakeLogForm';
-import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import { DAY_MS } from '@/domain/time';
-import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 
 import { addSamplePhoto, type SamplePhoto } from './samplePhotos';
+import { getCuratedRecipe } from './sampleRecipes';
 
 interface SampleBakeLog {
   recipeId: string;
@@ -78,8 +77,7 @@ export function addFinishedBake(
   id: string,
   { recipeId, daysAgo, overrides }: SampleBakeLog,
 ): Bake {
-  const curated = findCuratedRecipe(getLocalization().language, recipeId);
-  if (!curated) throw new Error(`No curated recipe has recipeId ${recipeId}`);
+  const curated = getCuratedRecipe(recipeId);
   // A bake can be backdated by 24 hours at most, so the retard is kept short.
   const recipe = {
     ...curated,

@@ -1,11 +1,11 @@
 import { saveBake } from '@/db/bakeRepository';
 import type { Bake } from '@/domain/bakes/bake';
 import { createBake, type BakePlan } from '@/domain/bakes/createBake';
-import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import { MINUTE_MS } from '@/domain/time';
-import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import { startOfMinute } from 'date-fns/startOfMinute';
+
+import { getCuratedRecipe } from './sampleRecipes';
 
 interface SampleBakeOptions extends Partial<Pick<BakePlan, 'id' | 'starterFeeding'>> {
   recipeId?: string;
@@ -26,8 +26,7 @@ export function addSampleBake(
     starterFeeding,
   }: SampleBakeOptions,
 ): Bake {
-  const recipe = findCuratedRecipe(getLocalization().language, recipeId);
-  if (!recipe) throw new Error(`No curated recipe has recipeId ${recipeId}`);
+  const recipe = getCuratedRecipe(recipeId);
   const now = startOfMinute(clock.getNow()).getTime();
   const startAt = now - elapsedMin * MINUTE_MS;
   const bake = createBake(

@@ -1,9 +1,15 @@
-import { restoreRecipe } from '@/db/recipeRepository';
+import { saveRecipe } from '@/db/recipeRepository';
 import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { DAY_MS } from '@/domain/time';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
+
+export function getCuratedRecipe(recipeId: string): Recipe {
+  const recipe = findCuratedRecipe(getLocalization().language, recipeId);
+  if (!recipe) throw new RangeError(`No curated recipe has recipeId ${recipeId}`);
+  return recipe;
+}
 
 /** Saves a copy of a curated recipe, by default with the id `sample-<curatedId>`. */
 export function addSampleRecipe(
@@ -11,9 +17,8 @@ export function addSampleRecipe(
   curatedId: string,
   overrides: Partial<Recipe> = {},
 ): void {
-  const recipe = findCuratedRecipe(getLocalization().language, curatedId);
-  if (!recipe) throw new Error(`No curated recipe has curatedId ${curatedId}`);
-  restoreRecipe(database, {
+  const recipe = getCuratedRecipe(curatedId);
+  saveRecipe(database, {
     ...recipe,
     id: `sample-${curatedId}`,
     source: 'user',

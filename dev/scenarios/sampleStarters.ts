@@ -61,7 +61,3 @@ export function addSampleStarter(
     }
   });
 }
-
-export function addSampleStarters(services: Services): void {
-  addSampleStarter(services);
-}

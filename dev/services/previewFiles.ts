@@ -3,9 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { createMemoryFile } from './memoryFile';
 
-export type PreviewFiles = Files;
-
-export function createPreviewFiles(): PreviewFiles {
+export function createPreviewFiles(): Files {
   let outputUri: string | null = null;
 
   function deleteOutputFiles(): void {

@@ -1,9 +1,7 @@
 import type { Printer } from '@/services/printer';
 
-export type PreviewPrinter = Printer;
-
 /** A web page cannot write a PDF, so this yields the HTML, which a browser prints as the pages. */
-export function createPreviewPrinter(): PreviewPrinter {
+export function createPreviewPrinter(): Printer {
   return {
     printToFile: (name, html) =>
       Promise.resolve({

@@ -1,8 +1,6 @@
 import type { OutputFile } from '@/services/files';
 import type { Sharing } from '@/services/sharing';
 
-export type PreviewSharing = Sharing;
-
 function downloadFile({ name, uri }: OutputFile): Promise<void> {
   const link = document.createElement('a');
   link.href = uri;
@@ -12,7 +10,7 @@ function downloadFile({ name, uri }: OutputFile): Promise<void> {
 }
 
 /** Downloads whatever a phone would pass to its share sheet. */
-export function createPreviewSharing(): PreviewSharing {
+export function createPreviewSharing(): Sharing {
   return {
     shareText: (text) =>
       downloadFile({ name: 'shared-text.txt', uri: URL.createObjectURL(new Blob([text])) }),

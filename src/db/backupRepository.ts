@@ -1,5 +1,4 @@
-import { count, getTableColumns, gt, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, gt, sql } from 'drizzle-orm';
 
 import { BATCH_SIZE, splitIntoBatches, type ReportProgress } from '@/domain/backup/progress';
 import {
@@ -13,6 +12,7 @@ import { calculateSum } from '@/domain/math';
 import type { Database } from '@/services/database';
 
 import { findEntitlement, saveEntitlement } from './entitlementRepository';
+import { countRows, type RecordTable } from './rows';
 import { getStoredSettings, updateSettings } from './settingsRepository';
 import { bakeLogs } from './tables/bakeLogs';
 import { bakes } from './tables/bakes';
@@ -22,7 +22,7 @@ import { recipes } from './tables/recipes';
 import { starters } from './tables/starters';
 import { storedValues } from './tables/storedValues';
 
-const RECORD_TABLES: Record<RecordKind, SQLiteTable & { id: SQLiteColumn }> = {
+const RECORD_TABLES: Record<RecordKind, RecordTable> = {
   starters,
   feedings,
   recipes,
@@ -34,8 +34,7 @@ const RECORD_TABLES: Record<RecordKind, SQLiteTable & { id: SQLiteColumn }> = {
 const ALL_TABLES = [...Object.values(RECORD_TABLES), storedValues];
 
 export function countStoredRecords(database: Database, kind: RecordKind): number {
-  const [row] = database.orm.select({ total: count() }).from(RECORD_TABLES[kind]).all();
-  return row?.total ?? 0;
+  return countRows(database, RECORD_TABLES[kind]);
 }
 
 function listRowsAfter(database: Database, kind: RecordKind, rowId: number): { rowId: number }[] {

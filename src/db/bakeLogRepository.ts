@@ -7,6 +7,7 @@ import type { MonthSummary } from '@/domain/journal/months';
 import { assertCanCreate } from '@/domain/tier';
 import type { Database } from '@/services/database';
 
+import { countRows, deleteRow, upsertRow } from './rows';
 import { bakeLogs } from './tables/bakeLogs';
 import { bakes } from './tables/bakes';
 
@@ -50,8 +51,7 @@ export function listRecentBakeLogs(database: Database, limit: number): BakeLog[]
 }
 
 export function countBakeLogs(database: Database): number {
-  const [row] = database.orm.select({ total: count() }).from(bakeLogs).all();
-  return row?.total ?? 0;
+  return countRows(database, bakeLogs);
 }
 
 export function findEarliestBakedAt(database: Database): number | null {
@@ -97,16 +97,9 @@ export function listBakeLogPhotos(database: Database): string[] {
   return rows.flatMap(listPhotoFileNames);
 }
 
-/** Inserts or replaces the entry regardless of the free limit, as Undo and an import must. */
+/** Inserts or replaces the entry regardless of the free limit, as Undo must. */
 export function saveBakeLog(database: Database, bakeLog: BakeLog): void {
-  const row = bakeLogSchema.parse(bakeLog);
-  database.write([bakeLogs], () =>
-    database.orm
-      .insert(bakeLogs)
-      .values(row)
-      .onConflictDoUpdate({ target: bakeLogs.id, set: row })
-      .run(),
-  );
+  upsertRow(database, bakeLogs, bakeLogSchema.parse(bakeLog));
 }
 
 /** Like `saveBakeLog`, but throws `FreeLimitError` for a new entry beyond the free limit. */
@@ -118,7 +111,5 @@ export function saveBakeLogWithinLimit(database: Database, bakeLog: BakeLog, isP
 }
 
 export function deleteBakeLog(database: Database, bakeLogId: string): void {
-  database.write([bakeLogs], () =>
-    database.orm.delete(bakeLogs).where(eq(bakeLogs.id, bakeLogId)).run(),
-  );
+  deleteRow(database, bakeLogs, bakeLogId);
 }

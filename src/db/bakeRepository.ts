@@ -3,6 +3,7 @@ import { asc, desc, eq, inArray, sql } from 'drizzle-orm';
 import { bakeSchema, type Bake } from '@/domain/bakes/bake';
 import type { Database } from '@/services/database';
 
+import { upsertRow } from './rows';
 import { bakes } from './tables/bakes';
 
 // Rows hold the states as of the last action. Pass a bake through `advanceBake` before showing it.
@@ -48,8 +49,5 @@ export function findLastAddedBake(database: Database): Bake | null {
 
 /** Inserts the bake, or replaces the one with its id. */
 export function saveBake(database: Database, bake: Bake): void {
-  const row = bakeSchema.parse(bake);
-  database.write([bakes], () =>
-    database.orm.insert(bakes).values(row).onConflictDoUpdate({ target: bakes.id, set: row }).run(),
-  );
+  upsertRow(database, bakes, bakeSchema.parse(bake));
 }

@@ -3,6 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { doughCheckSchema, type DoughCheck } from '@/domain/doughCheck/doughCheck';
 import type { Database } from '@/services/database';
 
+import { deleteRow, upsertRow } from './rows';
 import { doughChecks } from './tables/doughChecks';
 
 export function findDoughCheck(database: Database, doughCheckId: string): DoughCheck | null {
@@ -33,18 +34,9 @@ export function listDoughCheckPhotos(database: Database): string[] {
 
 /** Inserts the dough check, or replaces the one with its id. */
 export function saveDoughCheck(database: Database, doughCheck: DoughCheck): void {
-  const row = doughCheckSchema.parse(doughCheck);
-  database.write([doughChecks], () =>
-    database.orm
-      .insert(doughChecks)
-      .values(row)
-      .onConflictDoUpdate({ target: doughChecks.id, set: row })
-      .run(),
-  );
+  upsertRow(database, doughChecks, doughCheckSchema.parse(doughCheck));
 }
 
 export function deleteDoughCheck(database: Database, doughCheckId: string): void {
-  database.write([doughChecks], () =>
-    database.orm.delete(doughChecks).where(eq(doughChecks.id, doughCheckId)).run(),
-  );
+  deleteRow(database, doughChecks, doughCheckId);
 }

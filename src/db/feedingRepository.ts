@@ -3,6 +3,7 @@ import { and, asc, desc, eq, gte, sql } from 'drizzle-orm';
 import { feedingSchema, RECENT_FEEDING_COUNT, type Feeding } from '@/domain/starters/feeding';
 import type { Database } from '@/services/database';
 
+import { deleteRow, upsertRow } from './rows';
 import { feedings } from './tables/feedings';
 
 export function findFeeding(database: Database, feedingId: string): Feeding | null {
@@ -43,18 +44,9 @@ export function listFeedingsSince(
 
 /** Inserts the feeding, or replaces the one with its id. */
 export function saveFeeding(database: Database, feeding: Feeding): void {
-  const row = feedingSchema.parse(feeding);
-  database.write([feedings], () =>
-    database.orm
-      .insert(feedings)
-      .values(row)
-      .onConflictDoUpdate({ target: feedings.id, set: row })
-      .run(),
-  );
+  upsertRow(database, feedings, feedingSchema.parse(feeding));
 }
 
 export function deleteFeeding(database: Database, feedingId: string): void {
-  database.write([feedings], () =>
-    database.orm.delete(feedings).where(eq(feedings.id, feedingId)).run(),
-  );
+  deleteRow(database, feedings, feedingId);
 }

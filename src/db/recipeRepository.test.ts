@@ -11,7 +11,7 @@ import {
   findRecipe,
   findUserRecipe,
   listUserRecipes,
-  saveRecipe,
+  saveRecipeWithinLimit,
 } from './recipeRepository';
 
 let database;
@@ -30,7 +30,7 @@ it('reads back a saved recipe unchanged', () => {
     extras: [{ name: 'Walnuts', grams: 80.5, placement: 'dough' }],
     method: 'Mix.\nBake.',
   });
-  saveRecipe(database, recipe, false);
+  saveRecipeWithinLimit(database, recipe, false);
   expect(findRecipe(database, 'en', 'recipe-1')).toEqual(recipe);
 });
 
@@ -43,8 +43,8 @@ it('returns null for an unknown id', () => {
 });
 
 it('lists the most recently updated recipe first', () => {
-  saveRecipe(database, buildRecipe({ id: 'older', updatedAt: 1000 }), false);
-  saveRecipe(database, buildRecipe({ id: 'recent', updatedAt: 2000 }), false);
+  saveRecipeWithinLimit(database, buildRecipe({ id: 'older', updatedAt: 1000 }), false);
+  saveRecipeWithinLimit(database, buildRecipe({ id: 'recent', updatedAt: 2000 }), false);
   expect(listUserRecipes(database).map(({ id }) => id)).toEqual(['recent', 'older']);
 });
 
@@ -61,37 +61,44 @@ it.each([
   ['flours', [{ type: 'bread', pct: 90 }]],
   ['source', 'curated'],
 ])('rejects %s = %j and stores nothing', (field, value) => {
-  expect(() => saveRecipe(database, buildRecipe({ [field]: value }), true)).toThrow(field);
+  expect(() => saveRecipeWithinLimit(database, buildRecipe({ [field]: value }), true)).toThrow(
+    field,
+  );
   expect(countUserRecipes(database)).toBe(0);
 });
 
 it('rejects a sixth recipe on the free tier', () => {
   addRecipes(database, 5);
-  expect(() => saveRecipe(database, buildRecipe({ id: 'sixth' }), false)).toThrow(FreeLimitError);
+  expect(() => saveRecipeWithinLimit(database, buildRecipe({ id: 'sixth' }), false)).toThrow(
+    FreeLimitError,
+  );
   expect(countUserRecipes(database)).toBe(5);
 });
 
 it('accepts a sixth recipe with Pro', () => {
   addRecipes(database, 5);
-  saveRecipe(database, buildRecipe({ id: 'sixth' }), true);
+  saveRecipeWithinLimit(database, buildRecipe({ id: 'sixth' }), true);
   expect(countUserRecipes(database)).toBe(6);
 });
 
 it('accepts a new recipe at the limit after a deletion', () => {
   addRecipes(database, 5);
   deleteRecipe(database, 'recipe-3');
-  saveRecipe(database, buildRecipe({ id: 'sixth' }), false);
+  saveRecipeWithinLimit(database, buildRecipe({ id: 'sixth' }), false);
   expect(countUserRecipes(database)).toBe(5);
 });
 
 it('updates an existing recipe beyond the free limit', () => {
   addRecipes(database, 7);
-  saveRecipe(database, buildRecipe({ id: 'recipe-7', title: 'Renamed' }), false);
+  saveRecipeWithinLimit(database, buildRecipe({ id: 'recipe-7', title: 'Renamed' }), false);
   expect(findUserRecipe(database, 'recipe-7').title).toBe('Renamed');
 });
 
 it.each([
-  ['edited', () => saveRecipe(database, buildRecipe({ title: 'Renamed', saltPct: 3 }), false)],
+  [
+    'edited',
+    () => saveRecipeWithinLimit(database, buildRecipe({ title: 'Renamed', saltPct: 3 }), false),
+  ],
   ['deleted', () => deleteRecipe(database, 'recipe-1')],
 ])('leaves a bake unchanged when its recipe is %s', (_description, changeRecipe) => {
   const [recipe] = addRecipes(database, 1);

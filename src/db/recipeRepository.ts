@@ -1,4 +1,4 @@
-import { asc, count, desc, eq } from 'drizzle-orm';
+import { asc, desc, eq } from 'drizzle-orm';
 
 import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
 import { recipeSchema, type Recipe } from '@/domain/recipes/recipe';
@@ -6,6 +6,7 @@ import type { Language } from '@/domain/settings';
 import { assertCanCreate } from '@/domain/tier';
 import type { Database } from '@/services/database';
 
+import { countRows, deleteRow, upsertRow } from './rows';
 import { recipes } from './tables/recipes';
 
 const rowSchema = recipeSchema.omit({ source: true });
@@ -39,35 +40,25 @@ export function listUserRecipes(database: Database): Recipe[] {
 }
 
 export function countUserRecipes(database: Database): number {
-  const [row] = database.orm.select({ recipeCount: count() }).from(recipes).all();
-  return row?.recipeCount ?? 0;
+  return countRows(database, recipes);
 }
 
-/** Inserts or replaces by id, regardless of the free limit. For Undo and for restoring a backup. */
-export function restoreRecipe(database: Database, recipe: Recipe): void {
+/** Inserts or replaces by id, regardless of the free limit, as Undo must. */
+export function saveRecipe(database: Database, recipe: Recipe): void {
   if (recipe.source !== 'user') {
     throw new TypeError(`recipe.source must be "user", received "${recipe.source}"`);
   }
-  const row = rowSchema.parse(recipe);
-  database.write([recipes], () =>
-    database.orm
-      .insert(recipes)
-      .values(row)
-      .onConflictDoUpdate({ target: recipes.id, set: row })
-      .run(),
-  );
+  upsertRow(database, recipes, rowSchema.parse(recipe));
 }
 
 /** Inserts or replaces by id. An insert beyond the free limit throws `FreeLimitError`. */
-export function saveRecipe(database: Database, recipe: Recipe, isPro: boolean): void {
+export function saveRecipeWithinLimit(database: Database, recipe: Recipe, isPro: boolean): void {
   if (!findUserRecipe(database, recipe.id)) {
     assertCanCreate('recipes', countUserRecipes(database), isPro);
   }
-  restoreRecipe(database, recipe);
+  saveRecipe(database, recipe);
 }
 
 export function deleteRecipe(database: Database, recipeId: string): void {
-  database.write([recipes], () =>
-    database.orm.delete(recipes).where(eq(recipes.id, recipeId)).run(),
-  );
+  deleteRow(database, recipes, recipeId);
 }

@@ -4,6 +4,7 @@ import { starterSchema, type Starter } from '@/domain/starters/starter';
 import { assertCanCreate } from '@/domain/tier';
 import type { Database } from '@/services/database';
 
+import { deleteRow, upsertRow } from './rows';
 import { feedings } from './tables/feedings';
 import { starters } from './tables/starters';
 
@@ -25,14 +26,7 @@ export function listActiveStarters(database: Database): Starter[] {
 
 /** Inserts the starter, or replaces the one with its id. */
 export function saveStarter(database: Database, starter: Starter): void {
-  const row = starterSchema.parse(starter);
-  database.write([starters], () =>
-    database.orm
-      .insert(starters)
-      .values(row)
-      .onConflictDoUpdate({ target: starters.id, set: row })
-      .run(),
-  );
+  upsertRow(database, starters, starterSchema.parse(starter));
 }
 
 /** Saves a new or restored starter as unarchived. Throws `FreeLimitError` at the free limit. */
@@ -44,7 +38,5 @@ export function activateStarter(database: Database, starter: Starter, isPro: boo
 
 /** Deletes the starter and, by cascade, its feedings. */
 export function deleteStarter(database: Database, starterId: string): void {
-  database.write([starters, feedings], () =>
-    database.orm.delete(starters).where(eq(starters.id, starterId)).run(),
-  );
+  database.write([starters, feedings], () => deleteRow(database, starters, starterId));
 }

@@ -1,4 +1,10 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 
 import {
   confirmEvent,
@@ -9,18 +15,10 @@ import {
 import { getFinishAt } from './bakeTimes';
 import { delayRemainingSteps } from './delayBake';
 
-const starterFeeding = {
-  feedAt: getSaturdayAt('08:10'),
-  seedG: 40,
-  flourG: 40,
-  waterG: 40,
-  isDone: false,
-};
-
 describe('listUpcomingEvents', () => {
   it('lists the feeding, each step start and the finish of a planned bake', () => {
     const now = getSaturdayAt('07:00');
-    const events = listUpcomingEvents(buildBake({ starterFeeding }, now), now);
+    const events = listUpcomingEvents(buildBake({ starterFeeding: STARTER_FEEDING }, now), now);
     expect(events.map(({ type }) => type)).toEqual([
       'feeding',
       ...Array(11).fill('stepStart'),
@@ -80,7 +78,7 @@ describe('confirmEvent', () => {
   });
 
   it('marks the feeding done', () => {
-    const bake = buildBake({ starterFeeding }, getSaturdayAt('07:00'));
+    const bake = buildBake({ starterFeeding: STARTER_FEEDING }, getSaturdayAt('07:00'));
     const confirmed = confirmEvent(bake, getFeedingEventId(bake.id), getSaturdayAt('08:11'));
     expect(confirmed.starterFeeding?.isDone).toBe(true);
   });

@@ -1,4 +1,10 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 
 import { canCheckDough, getBakeFocus, listFocusesByUrgency } from './bakeFocus';
 import { delayRemainingSteps } from './delayBake';
@@ -15,12 +21,10 @@ describe('getBakeFocus', () => {
   });
 
   it('shows the feeding of a planned bake as due once its time has come', () => {
-    const feedAt = getSaturdayAt('08:10');
-    const starterFeeding = { feedAt, seedG: 40, flourG: 40, waterG: 40, isDone: false };
-    const bake = buildBake({ starterFeeding }, getSaturdayAt('07:00'));
+    const bake = buildBake({ starterFeeding: STARTER_FEEDING }, getSaturdayAt('07:00'));
     expect(getBakeFocus(bake, getSaturdayAt('08:15'))).toMatchObject({
       status: 'due',
-      event: { type: 'feeding', at: feedAt },
+      event: { type: 'feeding', at: getSaturdayAt('08:10') },
     });
   });
 

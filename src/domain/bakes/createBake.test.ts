@@ -1,16 +1,14 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 
 import { listUpcomingEvents } from './bakeEvents';
 import { getFinishAt } from './bakeTimes';
 import { changeStartTime } from './createBake';
-
-const starterFeeding = {
-  feedAt: getSaturdayAt('08:10'),
-  seedG: 40,
-  flourG: 40,
-  waterG: 40,
-  isDone: false,
-};
 
 describe('createBake', () => {
   it('starts with the mix current', () => {
@@ -82,12 +80,16 @@ describe('changeStartTime', () => {
   });
 
   it('moves the starter feeding with the bake', () => {
-    const bake = changeStartTime(buildBake({ starterFeeding }, now), getSaturdayAt('15:10'), now);
+    const bake = changeStartTime(
+      buildBake({ starterFeeding: STARTER_FEEDING }, now),
+      getSaturdayAt('15:10'),
+      now,
+    );
     expect(bake.starterFeeding?.feedAt).toBe(getSaturdayAt('10:10'));
   });
 
   it('leaves a completed feeding at its time', () => {
-    const fedBake = buildBake({ starterFeeding: { ...starterFeeding, isDone: true } }, now);
+    const fedBake = buildBake({ starterFeeding: { ...STARTER_FEEDING, isDone: true } }, now);
     const bake = changeStartTime(fedBake, getSaturdayAt('15:10'), now);
     expect(bake.starterFeeding?.feedAt).toBe(getSaturdayAt('08:10'));
   });

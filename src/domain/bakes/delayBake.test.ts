@@ -1,4 +1,10 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 
 import { calculateRealBulkMinutes, getFinishAt } from './bakeTimes';
 import {
@@ -53,9 +59,9 @@ describe('delayRemainingSteps', () => {
 
   it('moves the start and the feeding of a planned bake', () => {
     const morning = getSaturdayAt('07:00');
-    const feedAt = getSaturdayAt('08:10');
-    const starterFeeding = { feedAt, seedG: 40, flourG: 40, waterG: 40, isDone: false };
-    expect(delayRemainingSteps(buildBake({ starterFeeding }, morning), morning)).toMatchObject({
+    expect(
+      delayRemainingSteps(buildBake({ starterFeeding: STARTER_FEEDING }, morning), morning),
+    ).toMatchObject({
       status: 'planned',
       startAt: getSaturdayAt('13:40'),
       starterFeeding: { feedAt: getSaturdayAt('08:40') },

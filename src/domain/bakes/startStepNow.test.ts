@@ -1,4 +1,10 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 
 import { advanceBake } from './advanceBake';
 import type { Bake, StepKind } from './bake';
@@ -92,13 +98,7 @@ it.each([
   ['keeps a feeding that is done', true, expect.objectContaining({ isDone: true })],
 ])('%s when a planned bake starts early', (_title, isDone, expectedFeeding) => {
   const now = getSaturdayAt('07:00');
-  const starterFeeding = {
-    feedAt: getSaturdayAt('08:10'),
-    seedG: 40,
-    flourG: 40,
-    waterG: 40,
-    isDone,
-  };
+  const starterFeeding = { ...STARTER_FEEDING, isDone };
   const bake = buildBake({ starterFeeding }, now);
   expect(startStepNow(bake, getStep(bake, 'mix').id, now).starterFeeding).toEqual(expectedFeeding);
 });

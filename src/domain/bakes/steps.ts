@@ -1,6 +1,6 @@
 import { FOLD_INTERVAL_MINUTES, getStepEndAt } from '../schedule/schedule';
 import { MINUTE_MS } from '../time';
-import type { Step } from './bake';
+import type { Bake, Step, StepKind } from './bake';
 
 // A phase is any step other than a fold. Phases follow each other; folds are instants inside bulk.
 
@@ -10,6 +10,10 @@ export function isPhase(step: Step): boolean {
 
 export function isStepOpen({ state }: Step): boolean {
   return state === 'pending' || state === 'current';
+}
+
+export function findUnskippedStep({ steps }: Bake, kind: StepKind): Step | undefined {
+  return steps.find((step) => step.kind === kind && step.state !== 'skipped');
 }
 
 export function findFirstOpenPhase(steps: readonly Step[]): Step | null {

@@ -1,6 +1,6 @@
-import type { Bake, Step, StepKind } from '../bakes/bake';
+import type { Bake, Step } from '../bakes/bake';
 import { canCheckDough, getBakeFocus } from '../bakes/bakeFocus';
-import { getEffectiveStartAt } from '../bakes/steps';
+import { findUnskippedStep, getEffectiveStartAt } from '../bakes/steps';
 import { clamp, roundTo } from '../math';
 import { PREHEAT_MINUTES } from '../schedule/schedule';
 import { MINUTE_MS } from '../time';
@@ -18,23 +18,19 @@ export type DoughObservation = Pick<DoughCheckFields, 'risePct' | 'pokeResponse'
 
 export type DoughCheckAction = { type: 'delay' } | { type: 'startStep'; step: Step };
 
-function findStep({ steps }: Bake, kind: StepKind): Step | undefined {
-  return steps.find((step) => step.kind === kind && step.state !== 'skipped');
-}
-
 /** The fermentation that the dough is in during `currentStep`, and its length without delays. */
 function findFermentation(bake: Bake, currentStep: Step): { step: Step; expectedMin: number } {
   const { proofMinutes, retardHours } = bake.recipe;
   if (currentStep.kind === 'bulk' || currentStep.kind === 'shape') {
     const expectedMin = bake.predictedBulkMin * bake.bulkCalibrationFactor;
-    return { step: findStep(bake, 'bulk') ?? currentStep, expectedMin };
+    return { step: findUnskippedStep(bake, 'bulk') ?? currentStep, expectedMin };
   }
   // Dough stays where it is during the preheat: in the fridge, or else proofing in the room.
-  const retard = findStep(bake, 'retard');
+  const retard = findUnskippedStep(bake, 'retard');
   if (retard && currentStep.kind !== 'proof')
     return { step: retard, expectedMin: retardHours * 60 };
   const expectedMin = retard ? proofMinutes : proofMinutes + PREHEAT_MINUTES;
-  return { step: findStep(bake, 'proof') ?? currentStep, expectedMin };
+  return { step: findUnskippedStep(bake, 'proof') ?? currentStep, expectedMin };
 }
 
 /** What the bake says about its dough at `now`, or null when the dough is not fermenting. */
@@ -83,8 +79,8 @@ export function findDoughCheckAction(
   if (fields.isRefrigerated && result.verdict === 'perfect') return null;
 
   const bake = getBakeFocus(storedBake, now)?.bake ?? storedBake;
-  const isBeforeRetard = !fields.isRefrigerated && findStep(bake, 'retard') !== undefined;
+  const isBeforeRetard = !fields.isRefrigerated && findUnskippedStep(bake, 'retard') !== undefined;
   const kindAfterProof = isBeforeRetard ? 'retard' : 'preheat';
-  const step = findStep(bake, fields.stage === 'bulk' ? 'shape' : kindAfterProof);
+  const step = findUnskippedStep(bake, fields.stage === 'bulk' ? 'shape' : kindAfterProof);
   return step?.actualStartAt === null ? { type: 'startStep', step } : null;
 }

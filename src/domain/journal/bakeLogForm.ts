@@ -7,12 +7,15 @@ import { DEFAULT_RECIPE_CONTENT } from '../recipes/recipe';
 import { createRangeSchema } from '../schemas';
 import { BAKE_LOG_RANGES, bakeLogSchema, photoSchema, type BakeLog } from './bakeLog';
 
-export const BULK_HOURS_RANGE = { min: 0, max: BAKE_LOG_RANGES.bulkMinutes.max / 60 } as const;
+export const LOGGED_BULK_HOURS_RANGE = {
+  min: 0,
+  max: BAKE_LOG_RANGES.bulkMinutes.max / 60,
+} as const;
 export const BULK_EXTRA_MINUTES_RANGE = { min: 0, max: 59 } as const;
 
 /** An entry with its bulk time split into the form's two fields. */
 export const bakeLogFormSchema = bakeLogSchema.omit({ bulkMinutes: true }).extend({
-  bulkHours: createRangeSchema(BULK_HOURS_RANGE).nullable(),
+  bulkHours: createRangeSchema(LOGGED_BULK_HOURS_RANGE).nullable(),
   bulkExtraMinutes: createRangeSchema(BULK_EXTRA_MINUTES_RANGE).int().nullable(),
 });
 

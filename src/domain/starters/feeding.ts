@@ -31,11 +31,14 @@ export const feedingSchema = z.object({
   note: createTextSchema(FEEDING_RANGES.noteLength),
 });
 
-export type Storage = z.infer<typeof storageSchema>;
+export type FeedingStorage = z.infer<typeof storageSchema>;
 export type Feeding = z.infer<typeof feedingSchema>;
 
 /** The time after a feeding at which the next one is due. */
-export const FEEDING_INTERVAL_MS: Record<Storage, number> = { room: DAY_MS, fridge: 7 * DAY_MS };
+export const FEEDING_INTERVAL_MS: Record<FeedingStorage, number> = {
+  room: DAY_MS,
+  fridge: 7 * DAY_MS,
+};
 
 /** The number of latest feedings that the score and the status depend on. */
 export const RECENT_FEEDING_COUNT = 5;

@@ -2,6 +2,8 @@ import type { Strength } from '../bakes/bake';
 import { calculateMean, clamp, roundTo } from '../math';
 import { FEEDING_INTERVAL_MS, selectRecentFeedings, type Feeding } from './feeding';
 
+export const SCORE_PARTS = ['rise', 'timing', 'regularity'] as const;
+
 export const MAX_POINTS = { rise: 50, timing: 30, regularity: 20 } as const;
 
 /** The average time to peak that earns all timing points. */

@@ -7,7 +7,7 @@ import { createTestServices } from '@test/testServices';
 import { screen } from 'expo-router/testing-library';
 
 import { saveBake } from '@/db/bakeRepository';
-import { listUserRecipes, restoreRecipe } from '@/db/recipeRepository';
+import { listUserRecipes, saveRecipe } from '@/db/recipeRepository';
 import { listStarters, saveStarter } from '@/db/starterRepository';
 import { serializeRecipeFile } from '@/domain/backup/recipeFile';
 import { findCuratedRecipe } from '@/domain/recipes/curatedRecipes';
@@ -118,7 +118,7 @@ describe('a shared recipe', () => {
 
   it('is not added twice', async () => {
     const services = createTestServices();
-    restoreRecipe(services.database, buildRecipe({ id: 'own-copy' }));
+    saveRecipe(services.database, buildRecipe({ id: 'own-copy' }));
     await openSettings(services);
 
     await importFile(services, serializeRecipeFile(buildRecipe()));
@@ -132,7 +132,7 @@ describe('a shared recipe', () => {
     ['Replace mine', [70]],
   ])('that is older than the baker’s says so, and "%s" leaves %j', async (label, hydrations) => {
     const services = createTestServices();
-    restoreRecipe(services.database, buildRecipe({ hydrationPct: 80 }));
+    saveRecipe(services.database, buildRecipe({ hydrationPct: 80 }));
     await openSettings(services);
 
     await importFile(

@@ -1,17 +1,13 @@
 import { z } from 'zod';
 
 import { pokeResponseSchema, RISE_PCT_RANGE } from '@/domain/doughCheck/contract';
+import { createRangeSchema } from '@/domain/schemas';
 
 /** The route's parameters. The answers are there to survive Android killing the app in a pick. */
 export const doughCheckParametersSchema = z.object({
   bakeId: z.string().catch(''),
   doughCheckId: z.string().optional().catch(undefined),
-  risePct: z.coerce
-    .number()
-    .min(RISE_PCT_RANGE.min)
-    .max(RISE_PCT_RANGE.max)
-    .optional()
-    .catch(undefined),
+  risePct: z.coerce.number().pipe(createRangeSchema(RISE_PCT_RANGE)).optional().catch(undefined),
   pokeResponse: pokeResponseSchema.optional().catch(undefined),
 });
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { findBake } from '@/db/bakeRepository';
 import { findDoughCheck } from '@/db/doughCheckRepository';
@@ -15,7 +15,7 @@ import { useRecoveredPhotos } from '@/features/photos/pickRecovery';
 import { useLocalization } from '@/i18n/localization';
 import type { PhotoSource } from '@/services/photoPicker';
 import { useServices } from '@/services/ServicesProvider';
-import { runAction } from '@/ui/overlay/toast';
+import { useExclusiveAction } from '@/ui/useExclusiveAction';
 import { useHaptics } from '@/ui/useHaptics';
 
 import {
@@ -54,23 +54,9 @@ export function useDoughCheckFlow({
   const [isAnalyzing, setIsAnalyzing] = useState(false);
   const [failure, setFailure] = useState<AnalysisFailure | null>(null);
   const [isRetaking, setIsRetaking] = useState(false);
-  const isRunning = useRef(false);
+  const runExclusively = useExclusiveAction(() => setIsAnalyzing(false));
   const doughCheck = useDatabaseQuery([doughChecks], findDoughCheck, doughCheckId);
   const returnPath = getDoughCheckPath({ bakeId, ...observation });
-
-  /** Ignores a call while an earlier one runs, so that a double tap uploads once. */
-  function runExclusively(action: () => Promise<void>, failureMessage?: string): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    runAction(async () => {
-      try {
-        await action();
-      } finally {
-        isRunning.current = false;
-        setIsAnalyzing(false);
-      }
-    }, failureMessage);
-  }
 
   async function analyzeCheck(check: DoughCheck): Promise<void> {
     setIsAnalyzing(true);

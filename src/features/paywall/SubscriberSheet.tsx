@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DEFAULT_RECIPE_CONTENT } from '@/domain/recipes/recipe';
 import { useLocalization } from '@/i18n/localization';
 import { useServices } from '@/services/ServicesProvider';
 import { Button } from '@/ui/Button';
@@ -37,10 +38,7 @@ export function SubscriberSheet({ isNewSubscriber }: { isNewSubscriber: boolean 
                 <JarIllustration phase="atPeak" size={110} />
                 {isNewSubscriber && <Confetti />}
               </View>
-              <BreadIllustration
-                appearance={{ shape: 'boule', crust: 'amber', topping: 'none' }}
-                size={100}
-              />
+              <BreadIllustration appearance={DEFAULT_RECIPE_CONTENT.appearance} size={100} />
             </>
           }
           title={t(`paywall.${textKey}.title`)}

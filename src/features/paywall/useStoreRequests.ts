@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
-import { runAction } from '@/ui/overlay/toast';
+import { useExclusiveAction } from '@/ui/useExclusiveAction';
 
 import { runStoreRequest, type BillingOutcome } from './billingActions';
 
@@ -20,20 +20,12 @@ export function useStoreRequests(): StoreRequests {
   const services = useServices();
   const [activeRequest, setActiveRequest] = useState<RequestKind | null>(null);
   const [isPaymentPending, setIsPaymentPending] = useState(false);
-  // A second tap can arrive before the render that disables the buttons.
-  const isRunning = useRef(false);
+  const runExclusively = useExclusiveAction(() => setActiveRequest(null));
 
   function startRequest(kind: RequestKind, sendRequest: () => Promise<BillingOutcome>): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setActiveRequest(kind);
-    runAction(async () => {
-      try {
-        if ((await runStoreRequest(services, sendRequest)) === 'pending') setIsPaymentPending(true);
-      } finally {
-        isRunning.current = false;
-        setActiveRequest(null);
-      }
+    runExclusively(async () => {
+      setActiveRequest(kind);
+      if ((await runStoreRequest(services, sendRequest)) === 'pending') setIsPaymentPending(true);
     });
   }
 

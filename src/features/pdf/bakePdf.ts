@@ -1,6 +1,7 @@
 import type { Bake } from '@/domain/bakes/bake';
 import type { BakeLog } from '@/domain/journal/bakeLog';
 import { createBakeLogFromBake } from '@/domain/journal/bakeLogForm';
+import { RATING_FIELDS } from '@/domain/journal/comparison';
 import type { Appearance } from '@/domain/recipes/recipe';
 import { FIELD_LABEL_KEYS, formatCondition } from '@/features/journal/journalText';
 import type { Localization } from '@/i18n/localization';
@@ -34,7 +35,7 @@ function renderCover(appearance: Appearance, photo: PrintedPhoto | undefined): H
 }
 
 function renderRatings({ t }: Localization, summary: BakeLog): HtmlValue {
-  const ratings = (['crumbRating', 'crustRating'] as const).flatMap((field) => {
+  const ratings = RATING_FIELDS.flatMap((field) => {
     const rating = summary[field];
     if (rating === null) return [];
     return html`<div>

@@ -1,6 +1,6 @@
 import { CHART_DAY_COUNTS, getChartStartAt } from '@/domain/starters/activityChart';
 import type { Feeding } from '@/domain/starters/feeding';
-import { MAX_POINTS, type HealthScore } from '@/domain/starters/healthScore';
+import { MAX_POINTS, SCORE_PARTS, type HealthScore } from '@/domain/starters/healthScore';
 import type { Starter } from '@/domain/starters/starter';
 import { getStarterStatus, type StarterStatus } from '@/domain/starters/starterStatus';
 import {
@@ -26,7 +26,7 @@ const NO_VALUE = '–';
 function listTiles(localization: Localization, health: HealthScore): Tile[] {
   const { t, formatNumber } = localization;
   return [
-    ...(['rise', 'timing', 'regularity'] as const).map((part) => ({
+    ...SCORE_PARTS.map((part) => ({
       label: t(`starters.score.${part}`),
       value: formatNumber(Math.round(health.points[part])),
       suffix: t('starters.score.outOf', { max: MAX_POINTS[part] }),

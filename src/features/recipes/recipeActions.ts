@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { deleteRecipe, restoreRecipe, saveRecipe } from '@/db/recipeRepository';
+import { deleteRecipe, saveRecipe, saveRecipeWithinLimit } from '@/db/recipeRepository';
 import type { Recipe, RecipeContent } from '@/domain/recipes/recipe';
 import { createCopyTitle } from '@/domain/recipes/recipeEditing';
 import { saveWithinLimit } from '@/features/paywall/requestPro';
@@ -15,7 +15,11 @@ export function saveUserRecipe(
   content: RecipeContent,
 ): Promise<boolean> {
   return saveWithinLimit((isPro) =>
-    saveRecipe(database, { ...content, id, source: 'user', updatedAt: clock.getNow() }, isPro),
+    saveRecipeWithinLimit(
+      database,
+      { ...content, id, source: 'user', updatedAt: clock.getNow() },
+      isPro,
+    ),
   );
 }
 
@@ -39,6 +43,6 @@ export function deleteRecipeWithUndo({ database }: Services, recipe: Recipe): vo
   deleteRecipe(database, recipe.id);
   showToast({
     message: getLocalization().t('recipes.toast.deleted', { title: recipe.title }),
-    onUndo: () => restoreRecipe(database, recipe),
+    onUndo: () => saveRecipe(database, recipe),
   });
 }

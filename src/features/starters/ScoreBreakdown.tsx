@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { MAX_POINTS, type HealthScore } from '@/domain/starters/healthScore';
+import { MAX_POINTS, SCORE_PARTS, type HealthScore } from '@/domain/starters/healthScore';
 import { getLocalization, useLocalization } from '@/i18n/localization';
 import { Column, Row } from '@/ui/layout';
 import { showDialog } from '@/ui/overlay/dialog';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
-
-const SCORE_PARTS = ['rise', 'timing', 'regularity'] as const;
 
 export function ScoreBreakdown({ health }: { health: HealthScore }): ReactNode {
   const { t } = useLocalization();

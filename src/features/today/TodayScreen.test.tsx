@@ -1,4 +1,10 @@
-import { buildBake, getSaturdayAt, getStep, getSundayAt } from '@test/fixtures/bakes';
+import {
+  buildBake,
+  getSaturdayAt,
+  getStep,
+  getSundayAt,
+  STARTER_FEEDING,
+} from '@test/fixtures/bakes';
 import { advanceTimers, press, setClock } from '@test/renderApp';
 import { renderWithBakes } from '@test/renderWithBakes';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -202,15 +208,8 @@ describe('several bakes', () => {
 });
 
 it('marks the starter of a planned bake as fed', async () => {
-  const starterFeeding = {
-    feedAt: getSaturdayAt('08:10'),
-    seedG: 40,
-    flourG: 40,
-    waterG: 40,
-    isDone: false,
-  };
   await renderWithBakes(
-    [buildBake({ starterFeeding }, getSaturdayAt('07:00'))],
+    [buildBake({ starterFeeding: STARTER_FEEDING }, getSaturdayAt('07:00'))],
     getSaturdayAt('08:10'),
   );
 

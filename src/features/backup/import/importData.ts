@@ -13,12 +13,12 @@ import type { ExportFile } from '@/domain/backup/snapshot';
 import { deleteUnusedPhotos } from '@/features/photos/photoFiles';
 import type { Services } from '@/services/services';
 
-import type { PhotoSource } from './openBackup';
+import type { BackupPhotos } from './openBackup';
 
 export interface PreparedImport {
   exportedAt: number;
   plan: ImportPlan;
-  photos: PhotoSource | null;
+  photos: BackupPhotos | null;
   /** Photos that the file's records name and this phone lacks, whether or not the file has them. */
   absentPhotos: string[];
 }
@@ -32,7 +32,7 @@ export interface ImportResult {
 export async function prepareImport(
   { database, photoStorage }: Services,
   exportFile: ExportFile,
-  photos: PhotoSource | null,
+  photos: BackupPhotos | null,
   report: ReportProgress,
 ): Promise<PreparedImport> {
   const stored = await readSnapshot(database, scaleProgress(report, 0, 0.7));

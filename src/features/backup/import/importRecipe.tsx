@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-
-import { listUserRecipes, saveRecipe } from '@/db/recipeRepository';
+import { listUserRecipes, saveRecipeWithinLimit } from '@/db/recipeRepository';
 import { matchRecipe } from '@/domain/backup/recipeFile';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { saveWithinLimit } from '@/features/paywall/requestPro';
+import { openRecipe } from '@/features/recipes/recipeNavigation';
 import { getLocalization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import { showDialog } from '@/ui/overlay/dialog';
@@ -11,8 +10,8 @@ import { showToast } from '@/ui/overlay/toast';
 
 import { RecipePreview, type RecipeChoice } from './RecipePreview';
 
-function openRecipe({ id }: Recipe, message: string): void {
-  router.push({ pathname: '/recipes/[id]', params: { id } });
+function openRecipeWithToast(recipe: Recipe, message: string): void {
+  openRecipe(recipe);
   showToast({ message });
 }
 
@@ -22,7 +21,7 @@ export async function importRecipe(services: Services, incoming: Recipe): Promis
   const { clock, createId, database } = services;
   const match = matchRecipe(incoming, listUserRecipes(database));
   if (match.type === 'sameContent') {
-    openRecipe(match.recipe, t('backup.recipe.alreadySaved'));
+    openRecipeWithToast(match.recipe, t('backup.recipe.alreadySaved'));
     return;
   }
 
@@ -38,7 +37,10 @@ export async function importRecipe(services: Services, incoming: Recipe): Promis
     ...(needsNewId && { id: createId(), updatedAt: clock.getNow() }),
     source: 'user',
   };
-  if (await saveWithinLimit((isPro) => saveRecipe(database, recipe, isPro))) {
-    openRecipe(recipe, t(choice === 'add' ? 'backup.recipe.added' : 'backup.recipe.replaced'));
+  if (await saveWithinLimit((isPro) => saveRecipeWithinLimit(database, recipe, isPro))) {
+    openRecipeWithToast(
+      recipe,
+      t(choice === 'add' ? 'backup.recipe.added' : 'backup.recipe.replaced'),
+    );
   }
 }

@@ -7,7 +7,7 @@ import type { InputFile } from '@/services/files';
 import { listZipEntries, readZipEntry, type ZipEntry } from '../zip/readZip';
 
 /** The photos that came with a file. */
-export interface PhotoSource {
+export interface BackupPhotos {
   hasPhoto: (fileName: string) => boolean;
   /** Null when the photo is absent or damaged. */
   readPhoto: (fileName: string) => Uint8Array | null;
@@ -56,7 +56,7 @@ function readPhotoEntry(file: InputFile, entry: ZipEntry | undefined): Uint8Arra
 }
 
 /** Checks a zip's directory against the limits and the layout of a backup. It reads no entry. */
-export function openBackup(file: InputFile): { dataEntry: ZipEntry; photos: PhotoSource } {
+export function openBackup(file: InputFile): { dataEntry: ZipEntry; photos: BackupPhotos } {
   const assertWithinLimit = (byteCount: number): void => {
     if (byteCount > FILE_LIMITS.maxBackupBytes) {
       throw new FileRejectedError({ reason: 'backupTooLarge' });

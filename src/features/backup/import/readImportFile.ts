@@ -4,11 +4,11 @@ import { scaleProgress, type ReportProgress } from '@/domain/backup/progress';
 import { FileRejectedError } from '@/domain/backup/rejection';
 import type { InputFile } from '@/services/files';
 
-import { openBackup, type PhotoSource } from './openBackup';
+import { openBackup, type BackupPhotos } from './openBackup';
 import { isZip, readChunks, readZipEntry } from '../zip/readZip';
 
 /** `photos` is null for a plain JSON file. */
-export type ImportFile = JsonFile & { photos: PhotoSource | null };
+export type ImportFile = JsonFile & { photos: BackupPhotos | null };
 
 const DECODING_SHARE = 0.2;
 

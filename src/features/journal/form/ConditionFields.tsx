@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROOM_TEMP_RANGE_C } from '@/domain/bakes/bake';
 import {
   BULK_EXTRA_MINUTES_RANGE,
-  BULK_HOURS_RANGE,
+  LOGGED_BULK_HOURS_RANGE,
   type BakeLogFormValues,
 } from '@/domain/journal/bakeLogForm';
 import { RECIPE_RANGES } from '@/domain/recipes/recipe';
@@ -30,7 +30,7 @@ const FIELDS = [
     name: 'bulkHours',
     labelKey: 'journal.form.bulkHours',
     quantity: 'hours',
-    range: BULK_HOURS_RANGE,
+    range: LOGGED_BULK_HOURS_RANGE,
   },
   {
     name: 'bulkExtraMinutes',

@@ -23,7 +23,7 @@ interface FlourRowProps extends RecipeFormProps {
   index: number;
 }
 
-function FlourType({ form: { control }, index }: FlourRowProps): ReactNode {
+function BlendFlourTypeField({ form: { control }, index }: FlourRowProps): ReactNode {
   const { t } = useLocalization();
   const { field } = useController({ control, name: `flours.${index}.type` });
   return (
@@ -40,7 +40,7 @@ function FlourCard({ form, index, onRemove }: FlourRowProps & { onRemove: () => 
   const position = index + 1;
   return (
     <Card>
-      <FlourType form={form} index={index} />
+      <BlendFlourTypeField form={form} index={index} />
       <RemovableField label={t('recipes.editor.removeFlour', { position })} onRemove={onRemove}>
         <NumberField
           control={form.control}
@@ -67,7 +67,7 @@ export function FlourBlendFields({ form }: RecipeFormProps): ReactNode {
     <Section title={t('recipes.editor.flourBlend')}>
       {fields.map(({ id }, index) =>
         fields.length === 1 ? (
-          <FlourType key={id} form={form} index={index} />
+          <BlendFlourTypeField key={id} form={form} index={index} />
         ) : (
           <FlourCard
             key={id}

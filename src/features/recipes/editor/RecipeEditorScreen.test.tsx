@@ -3,13 +3,13 @@ import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices, TEST_NOW } from '@test/testServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { countUserRecipes, findUserRecipe, restoreRecipe } from '@/db/recipeRepository';
+import { countUserRecipes, findUserRecipe, saveRecipe } from '@/db/recipeRepository';
 import { updateSettings } from '@/db/settingsRepository';
 
 /** Opens the editor above the detail screen of a recipe with the id `recipe-1`. */
 async function renderEditor(overrides = {}, settings = {}) {
   const services = createTestServices();
-  restoreRecipe(services.database, buildRecipe(overrides));
+  saveRecipe(services.database, buildRecipe(overrides));
   await renderApp(services, '/recipes/recipe-1');
   act(() => updateSettings(services.database, settings));
   await press('Edit');
