@@ -103,3 +103,12 @@ it('saves an unedited value unchanged in other units', async () => {
 
   expect(onSave).toHaveBeenCalledWith(500);
 });
+
+it('converts a typed value when the units change', async () => {
+  renderForm();
+  await fillField('Flour', '600');
+
+  act(() => loadSettings(createTestServices().system.getPreferences(), { units: 'imperial' }));
+
+  expect(screen.getByLabelText('Flour')).toHaveDisplayValue('21.2');
+});

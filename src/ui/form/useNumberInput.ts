@@ -25,6 +25,13 @@ interface NumberInput {
   error: string | null;
 }
 
+interface TypedInput {
+  text: string;
+  value: number | null;
+  /** The suffix of the unit that `text` was typed in. */
+  suffix: string;
+}
+
 /** A limit as displayed is rounded, so it maps to the exact limit: 1.76 oz is 50 g, not 49.9 g. */
 function convertToStoredValue(displayValue: number, unit: DisplayUnit, range: NumberRange): number {
   const limit = [range.min, range.max].find(
@@ -45,20 +52,22 @@ export function useNumberInput<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { invalid },
   } = useController({ control, name });
-  // The typed text stays as it is for as long as the form holds the value parsed from it.
-  const [typedInput, setTypedInput] = useState<{ text: string; value: number | null } | null>(null);
+  const [typedInput, setTypedInput] = useState<TypedInput | null>(null);
 
   const unit = getDisplayUnit(quantity);
   const storedValue = Number(value ?? NaN);
   const displayValue = Number.isNaN(storedValue) ? null : unit.convertFromStored(storedValue);
   const formattedText = displayValue === null ? '' : formatNumber(displayValue);
+  // The typed text stays for as long as the form holds the value parsed from it, in the same unit.
+  const isTypedTextCurrent =
+    typedInput?.suffix === unit.suffix && Object.is(typedInput.value, value);
 
   function changeText(text: string): void {
     const parsedValue = parseDecimal(text, languageTag);
     const invalidValue = text.trim() === '' ? null : NaN;
     const newValue =
       parsedValue === null ? invalidValue : convertToStoredValue(parsedValue, unit, range);
-    setTypedInput({ text, value: newValue });
+    setTypedInput({ text, value: newValue, suffix: unit.suffix });
     onChange(newValue);
   }
 
@@ -73,7 +82,7 @@ export function useNumberInput<Values extends FieldValues>({
   return {
     inputProps: {
       ref,
-      value: typedInput && Object.is(typedInput.value, value) ? typedInput.text : formattedText,
+      value: isTypedTextCurrent ? typedInput.text : formattedText,
       onChangeText: changeText,
       onBlur,
       inputMode: quantity === 'count' || quantity === 'minutes' ? 'numeric' : 'decimal',
