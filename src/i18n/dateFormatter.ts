@@ -33,6 +33,8 @@ export interface DateFormatter {
   formatDayTime: (timestamp: number, now: number) => string;
   /** "Sun 9:00 AM". Independent of the current day, so it suits text that is displayed later. */
   formatWeekdayTime: (timestamp: number) => string;
+  /** `formatWeekdayTime` within the coming week, otherwise the date and the time: "31 Jan 9:00 AM". */
+  formatUpcomingTime: (timestamp: number, now: number) => string;
 }
 
 function isLocale24Hour(languageTag: string): boolean {
@@ -69,13 +71,21 @@ export function createDateFormatter(
     return formatDate(timestamp, isSameYear(timestamp, now) ? 'dayMonth' : 'date');
   }
 
+  const formatDayTime = (timestamp: number, now: number): string =>
+    `${formatDay(timestamp, now)} ${formatTime(timestamp)}`;
+  const formatWeekdayTime = (timestamp: number): string =>
+    `${formatDate(timestamp, 'weekdayShort')} ${formatTime(timestamp)}`;
+
   return {
     uses24HourClock,
     formatTime,
     formatDate,
     formatDay,
-    formatDayTime: (timestamp, now) => `${formatDay(timestamp, now)} ${formatTime(timestamp)}`,
-    formatWeekdayTime: (timestamp) =>
-      `${formatDate(timestamp, 'weekdayShort')} ${formatTime(timestamp)}`,
+    formatDayTime,
+    formatWeekdayTime,
+    formatUpcomingTime: (timestamp, now) =>
+      differenceInCalendarDays(timestamp, now) < 7
+        ? formatWeekdayTime(timestamp)
+        : formatDayTime(timestamp, now),
   };
 }

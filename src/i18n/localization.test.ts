@@ -74,6 +74,13 @@ it.each([
   expect(createBritishLocalization().formatDay(Date.parse(localTime), now)).toBe(expected);
 });
 
+it.each([
+  ['2027-01-15T09:00', 'Fri 09:00'],
+  ['2027-01-16T09:00', '16 Jan 09:00'],
+])('formats the upcoming time %s as %s', (localTime, expected) => {
+  expect(createBritishLocalization().formatUpcomingTime(Date.parse(localTime), now)).toBe(expected);
+});
+
 it('follows a 12-hour system clock', () => {
   expect(createBritishLocalization({}, { uses24HourClock: false }).formatTime(now)).toMatch(
     /^1:10\spm$/,

@@ -10,7 +10,7 @@ export function getFinishAt({ steps, startAt }: Pick<Bake, 'steps' | 'startAt'>)
   return lastStep ? getEffectiveEndAt(lastStep) : startAt;
 }
 
-/** The length to display. Dough goes on resting, so a wait that is over lasted until the next phase. */
+/** The length to display. A completed wait extends to the effective start of the next phase. */
 export function calculatePhaseMinutes({ steps }: Pick<Bake, 'steps'>, phase: Step): number {
   const phases = steps.filter(isPhase);
   const nextPhase = phases[phases.findIndex(({ id }) => id === phase.id) + 1];

@@ -184,6 +184,15 @@ describe('a planned bake', () => {
     expect(getStoredBake().startAt).toBe(getSaturdayAt('15:00'));
   });
 
+  it('names the date of a finish that is weeks away', async () => {
+    const { services } = await openBakeAt(getSaturdayAt('09:00'));
+    services.dateTimePicker.open.mockResolvedValue(Date.parse('2027-01-30T13:10'));
+
+    await press('Change time');
+
+    expect(screen.getByText('Ready Jan 31 09:00')).toBeOnTheScreen();
+  });
+
   it('refuses a time more than 24 hours ago, with the reason', async () => {
     const { services } = await openBakeAt(getSaturdayAt('09:00'));
     services.dateTimePicker.open.mockResolvedValue(Date.parse('2027-01-08T08:00'));

@@ -51,15 +51,16 @@ function OutcomeButton({ bake }: { bake: Bake }): ReactNode {
 }
 
 function describeStatus(
-  { t, formatWeekdayTime }: Localization,
+  { t, formatUpcomingTime }: Localization,
   bake: Bake,
   focus: BakeFocus | null,
+  now: number,
 ): string {
   if (!focus) return t(bake.status === 'done' ? 'bakes.status.finished' : 'bakes.status.cancelled');
   // The planned finish time no longer holds, and the next one depends on the baker.
   if (focus.status === 'overdue' && focus.event.type === 'stepStart')
     return t('bakes.status.behindSchedule');
-  return t('bakes.status.ready', { time: formatWeekdayTime(getFinishAt(bake)) });
+  return t('bakes.status.ready', { time: formatUpcomingTime(getFinishAt(bake), now) });
 }
 
 function BakeDetail({ storedBake }: { storedBake: Bake }): ReactNode {
@@ -71,7 +72,7 @@ function BakeDetail({ storedBake }: { storedBake: Bake }): ReactNode {
   return (
     <StackScreen
       title={bake.recipe.title}
-      overline={describeStatus(localization, bake, focus)}
+      overline={describeStatus(localization, bake, focus, now)}
       menuItems={
         focus
           ? listBakeMenuItems(services, localization, focus)

@@ -46,9 +46,9 @@ function reportChange(
   getMessage: (time: string) => string,
 ): void {
   if (!change) return;
-  const { formatWeekdayTime } = getLocalization();
+  const { formatUpcomingTime } = getLocalization();
   showToast({
-    message: getMessage(formatWeekdayTime(getFinishAt(change.after))),
+    message: getMessage(formatUpcomingTime(getFinishAt(change.after), services.clock.getNow())),
     onUndo: () => runUndo(services, change),
   });
 }

@@ -54,7 +54,7 @@ export function formatNextEvents(
   now: number,
   eventCount: number,
 ): string {
-  const { formatTime, formatWeekdayTime } = localization;
+  const { formatTime, formatUpcomingTime } = localization;
   const events = listNextEvents(focus);
   const firstFold = events.find(isFoldEvent);
   return events
@@ -62,7 +62,7 @@ export function formatNextEvents(
     .slice(0, eventCount)
     .map((event, index, shownEvents) => {
       const isNewDay = !isSameDay(event.at, shownEvents[index - 1]?.at ?? now);
-      const time = isNewDay ? formatWeekdayTime(event.at) : formatTime(event.at);
+      const time = isNewDay ? formatUpcomingTime(event.at, now) : formatTime(event.at);
       return `${getShortEventTitle(localization, focus.bake, event)} ${time}`;
     })
     .join(' · ');

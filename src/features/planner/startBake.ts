@@ -46,9 +46,10 @@ async function confirmPlan(
   );
 }
 
-function describeStart({ status, startAt }: Bake): string {
-  const { t, formatWeekdayTime } = getLocalization();
-  if (status === 'planned') return t('planner.scheduled', { time: formatWeekdayTime(startAt) });
+function describeStart({ status, startAt }: Bake, now: number): string {
+  const { t, formatUpcomingTime } = getLocalization();
+  if (status === 'planned')
+    return t('planner.scheduled', { time: formatUpcomingTime(startAt, now) });
   return t(status === 'done' ? 'planner.alreadyFinished' : 'planner.started');
 }
 
@@ -67,7 +68,7 @@ export async function startBake(
   }
   const bake = createBake(plan.bakePlan, now);
   saveBake(services.database, bake);
-  showToast({ message: describeStart(bake) });
+  showToast({ message: describeStart(bake, now) });
   void requestReminderPermissionOnce(services);
   return true;
 }
