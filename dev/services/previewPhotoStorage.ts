@@ -62,7 +62,6 @@ export async function createPreviewPhotoStorage(): Promise<PreviewPhotoStorage> 
     writeBytes: (fileName, bytes) =>
       storePhoto(fileName, new Blob([bytes.slice()], { type: JPEG_TYPE })),
     listFileNames: () => [...photos.keys()],
-    hasPhoto: (fileName) => photos.has(fileName),
     getUri: (fileName, variant) => photos.get(fileName)?.uris[variant] ?? null,
     getBlob: (fileName) => photos.get(fileName)?.blob ?? null,
     async readBytes(fileName) {

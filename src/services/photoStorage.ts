@@ -10,7 +10,6 @@ export interface PhotoStorage {
   /** Stores `bytes` unchanged, replacing any photo of that name. */
   writeBytes: (fileName: string, bytes: Uint8Array) => Promise<void>;
   listFileNames: () => string[];
-  hasPhoto: (fileName: string) => boolean;
   // The four readers return null when the file is missing.
   getUri: (fileName: string, variant: PhotoVariant) => string | null;
   /** A value for `FormData.append`. */

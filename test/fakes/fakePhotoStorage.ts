@@ -13,7 +13,6 @@ export function createFakePhotoStorage() {
       files.set(fileName, bytes);
     }),
     listFileNames: () => [...files.keys()],
-    hasPhoto: (fileName) => files.has(fileName),
     getUri: (fileName, variant) => (files.has(fileName) ? `file:///${variant}/${fileName}` : null),
     getBlob: (fileName) =>
       files.has(fileName) ? new Blob([files.get(fileName)], { type: 'image/jpeg' }) : null,

@@ -87,7 +87,6 @@ export function createDevicePhotoStorage(): PhotoStorage {
       return entries.filter((entry) => entry instanceof File).map(({ name }) => name);
     },
 
-    hasPhoto: (fileName) => getFile(fileName, 'full').exists,
     getUri: (fileName, variant) =>
       (findFile(fileName, variant) ?? findFile(fileName, 'full'))?.uri ?? null,
     getBlob: (fileName) => findFile(fileName, 'full'),

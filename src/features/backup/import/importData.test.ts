@@ -150,8 +150,8 @@ describe('merging', () => {
 
     await importContent(target, await exportBackup(createSource()), policy);
 
-    expect(target.photoStorage.hasPhoto(usedPhoto)).toBe(true);
-    expect(target.photoStorage.hasPhoto(unusedPhoto)).toBe(false);
+    expect(target.photoStorage.files.has(usedPhoto)).toBe(true);
+    expect(target.photoStorage.files.has(unusedPhoto)).toBe(false);
   });
 
   it('restores records beyond the free limit', async () => {
@@ -236,7 +236,7 @@ describe('a failure', () => {
       const stopAtEnd = async (fraction) => fraction === 1 && new Promise(() => markKilled());
       void applyImport(target, prepared, 'keep', stopAtEnd);
     });
-    expect(target.photoStorage.hasPhoto('crust.jpg')).toBe(true);
+    expect(target.photoStorage.files.has('crust.jpg')).toBe(true);
 
     deleteUnusedPhotos(target);
 
