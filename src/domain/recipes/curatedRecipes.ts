@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { loadFormulaFiles, TEXT_FILE_LOADERS } from '@/data/recipes/recipeFiles';
 
 import type { Language } from '../settings';
+import { joinPassages } from './methodPassages';
 import { extraSchema, recipeSchema, type Recipe } from './recipe';
 
 /** Curated recipes are never edited on the device, so they share one timestamp. */
@@ -15,7 +16,7 @@ const formulaSchema = recipeSchema
 const recipeTextSchema = z.object({
   title: z.string(),
   description: z.string(),
-  method: z.array(z.string()),
+  method: z.array(z.array(z.string())),
 });
 
 // These two schemas check only enough to find a recipe by its id, so that loading one recipe does
@@ -58,7 +59,7 @@ function parseRecipes(language: Language, formulas: UnparsedFormula[]): Recipe[]
       ...formula,
       ...text,
       extras,
-      method: text.method.join('\n'),
+      method: text.method.map((passages) => joinPassages(language, passages)).join('\n'),
       source: 'curated',
       updatedAt: CURATED_UPDATED_AT,
     };

@@ -88,6 +88,16 @@ export const bakes = {
       tray: 'Turn the tray halfway and look for an even colour.',
     },
     finish: 'Take the bread out and let it cool on a rack before you cut it.',
+    withQuote: {
+      mix: 'Weigh {{flour}} flour and {{water}} water.',
+      bulk: 'At {{temperature}}, expect about {{rise}} rise.',
+      bulkWithOwnRise: 'Timed for {{temperature}}.',
+      fewerFolds: 'This bake has fewer folds than the method, so do this now:',
+      checkOwnRise: 'Check the dough and shape if it’s ready.',
+      preheat: 'Heat the oven to {{temperature}}.',
+      load: 'Oven at {{temperature}}.',
+      finish: 'Take the bread out.',
+    },
     withMethod: {
       mix: 'Weigh {{flour}} flour and {{water}} water, and start the dough as the method says.',
       additions: 'Check the method for anything else that goes in now.',

@@ -90,6 +90,16 @@ export const bakes: Translation<'bakes'> = {
       tray: '烤到一半时调转烤盘，让上色均匀。',
     },
     finish: '取出面包，放在晾网上放凉再切。',
+    withQuote: {
+      mix: '称好 {{flour}}面粉和 {{water}}水。',
+      bulk: '室温 {{temperature}} 时，预计涨高约 {{rise}}。',
+      bulkWithOwnRise: '时间按室温 {{temperature}} 估算。',
+      fewerFolds: '这次的折叠次数比做法少，以下内容现在就做：',
+      checkOwnRise: '先检查面团，发好了就可以整形。',
+      preheat: '把烤箱预热至 {{temperature}}。',
+      load: '炉温 {{temperature}}。',
+      finish: '取出面包。',
+    },
     withMethod: {
       mix: '称好 {{flour}}面粉和 {{water}}水，按做法开始和面。',
       additions: '看看做法，这一步是否还要加别的材料。',

@@ -90,6 +90,16 @@ export const bakes: Translation<'bakes'> = {
       tray: '烤到一半時將烤盤調頭，讓上色均勻。',
     },
     finish: '取出麵包，放在網架上放涼再切。',
+    withQuote: {
+      mix: '秤好 {{flour}}麵粉和 {{water}}水。',
+      bulk: '室溫 {{temperature}} 時，預計長高約 {{rise}}。',
+      bulkWithOwnRise: '時間依室溫 {{temperature}} 估算。',
+      fewerFolds: '這次的翻麵次數比作法少，以下內容現在就做：',
+      checkOwnRise: '先檢查麵團，發好了就可以整形。',
+      preheat: '把烤箱預熱至 {{temperature}}。',
+      load: '爐溫 {{temperature}}。',
+      finish: '取出麵包。',
+    },
     withMethod: {
       mix: '秤好 {{flour}}麵粉和 {{water}}水，依作法開始拌麵團。',
       additions: '看一下作法，這一步是否還要加其他材料。',
