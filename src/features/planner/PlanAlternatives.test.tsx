@@ -4,7 +4,7 @@ import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { screen } from 'expo-router/testing-library';
 
-import { findLatestBake } from '@/db/bakeRepository';
+import { findLastAddedBake } from '@/db/bakeRepository';
 import { updateSettings } from '@/db/settingsRepository';
 import { getSettings } from '@/state/settingsStore';
 
@@ -55,7 +55,7 @@ describe('a plan at 21 °C started at 19:30', () => {
     const { database } = await openEveningPlan();
     await press('Start');
 
-    expect(findLatestBake(database).startAt).toBe(getSaturdayAt('19:30'));
+    expect(findLastAddedBake(database).startAt).toBe(getSaturdayAt('19:30'));
   });
 });
 
@@ -97,7 +97,7 @@ describe('Finish at Sunday 09:00', () => {
     const { database } = await chooseFinish('2027-01-08T18:00');
     await press('Start');
 
-    expect(findLatestBake(database)).toMatchObject({
+    expect(findLastAddedBake(database)).toMatchObject({
       status: 'planned',
       startAt: getSaturdayAt('13:10'),
     });
@@ -117,7 +117,7 @@ describe('Finish at Sunday 09:00', () => {
     await press(/10 h in the fridge, not 12 h/);
     await press('Start');
 
-    expect(findLatestBake(database)).toMatchObject({
+    expect(findLastAddedBake(database)).toMatchObject({
       startAt: getSaturdayAt('15:10'),
       targetFinishAt: getSundayAt('09:00'),
     });
@@ -131,7 +131,7 @@ describe('Finish at Sunday 09:00', () => {
     await press('Start');
     await press(answer);
 
-    expect(findLatestBake(database).startAt).toBe(getSaturdayAt(expectedTime));
+    expect(findLastAddedBake(database).startAt).toBe(getSaturdayAt(expectedTime));
   });
 });
 

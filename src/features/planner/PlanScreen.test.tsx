@@ -6,7 +6,7 @@ import { listBakes } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { findLatestBake, saveBake } from '@/db/bakeRepository';
+import { findLastAddedBake, saveBake } from '@/db/bakeRepository';
 
 async function openPlan(arrange = (_database) => {}, url = '/plan') {
   const services = createTestServices();
@@ -39,7 +39,7 @@ describe('Start', () => {
     await setClock(services, '2027-01-09T13:42:30');
     await press('Start');
 
-    expect(findLatestBake(services.database).startAt).toBe(getSaturdayAt('13:42'));
+    expect(findLastAddedBake(services.database).startAt).toBe(getSaturdayAt('13:42'));
   });
 
   it('makes one bake on a double tap', async () => {
@@ -91,7 +91,7 @@ describe('Start', () => {
     await chooseStart(services, getSaturdayAt('12:00'));
     await press('Start');
 
-    const states = findLatestBake(services.database).steps.map(({ state }) => state);
+    const states = findLastAddedBake(services.database).steps.map(({ state }) => state);
     expect(states.slice(0, 3)).toEqual(['done', 'done', 'current']);
   });
 });
@@ -177,7 +177,7 @@ describe('recipe', () => {
     await press('Same-day focaccia');
     await press('Start');
 
-    expect(findLatestBake(database)).toMatchObject({
+    expect(findLastAddedBake(database)).toMatchObject({
       recipeId: 'same-day-focaccia',
       recipe: { retardHours: 0 },
     });
@@ -212,7 +212,7 @@ describe('starter', () => {
     await press('Weak', 'radio');
     await press('Start');
 
-    expect(findLatestBake(database)).toMatchObject({ starterId: 'starter-1', strength: 'weak' });
+    expect(findLastAddedBake(database)).toMatchObject({ starterId: 'starter-1', strength: 'weak' });
   });
 
   it('without rise data asks for the strength, with weak preselected when it is overdue', async () => {
@@ -229,7 +229,7 @@ describe('starter', () => {
     await press('Feed for this bake', 'switch');
     await press('Start');
 
-    expect(findLatestBake(services.database).starterFeeding).toEqual({
+    expect(findLastAddedBake(services.database).starterFeeding).toEqual({
       feedAt: getSundayAt('09:00'),
       seedG: 24,
       flourG: 48,
