@@ -71,8 +71,12 @@ export function createDateFormatter(
     return formatDate(timestamp, isSameYear(timestamp, now) ? 'dayMonth' : 'date');
   }
 
-  const formatDayTime = (timestamp: number, now: number): string =>
-    `${formatDay(timestamp, now)} ${formatTime(timestamp)}`;
+  function formatDayTime(timestamp: number, now: number): string {
+    const day = formatDay(timestamp, now);
+    // Without the comma, "Jan 7 2:10" reads as one number.
+    return `${day}${/\d$/.test(day) ? ',' : ''} ${formatTime(timestamp)}`;
+  }
+
   const formatWeekdayTime = (timestamp: number): string =>
     `${formatDate(timestamp, 'weekdayShort')} ${formatTime(timestamp)}`;
 

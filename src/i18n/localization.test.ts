@@ -100,3 +100,11 @@ it('treats interpolated text as text', () => {
     `Increase ${label}`,
   );
 });
+
+it('separates a date that ends in a digit from its time', () => {
+  const { formatDayTime } = createTestLocalization({}, { languageTags: ['en-US'] });
+
+  expect(formatDayTime(Date.parse('2027-01-07T02:10'), Date.parse('2027-01-09T13:10'))).toBe(
+    'Jan 7, 02:10',
+  );
+});

@@ -21,7 +21,8 @@ const TYPE_SCALE = {
   displayLarge: { font: 'title', fontSize: 58, lineHeight: 68, letterSpacing: -1.4 },
   display: { font: 'title', fontSize: 36, lineHeight: 42, letterSpacing: -0.7 },
   title: { font: 'title', fontSize: 25, lineHeight: 30, letterSpacing: -0.4 },
-  heading: { font: 'title', fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
+  // Any tighter, and "rn" reads as "m".
+  heading: { font: 'title', fontSize: 19, lineHeight: 24, letterSpacing: 0.1 },
   bodyLarge: { font: 'body', fontSize: 17, lineHeight: 24 },
   body: { font: 'body', fontSize: 15, lineHeight: 21 },
   caption: { font: 'body', fontSize: 13, lineHeight: 18 },

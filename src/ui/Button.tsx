@@ -87,7 +87,7 @@ export function Button({
         isBold
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={fills ? 1.35 : 1.5}
       >
         {label}
       </Text>

@@ -25,7 +25,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <Text isBold color={isSelected ? 'onHighlight' : 'text'}>
+      <Text isBold maxFontSizeMultiplier={1.5} color={isSelected ? 'onHighlight' : 'text'}>
         {label}
       </Text>
     </Touchable>

@@ -15,6 +15,7 @@ import {
 } from '@/theme/typography';
 
 import { useForegroundColor } from './foreground';
+import { joinUnits } from './joinUnits';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,14 +24,10 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:g|oz|d|h|min|s|[ap]m)\b|[°克盎天小分秒])/gi;
-const INSIDE_CHINESE_UNIT = /(?<=\u00a0[盎小分])(?=[司时時钟鐘])/g;
 const CHINESE_WORD = /([\u4e00-\u9fff][\u4e00-\u9fff\u2060]*)/;
 
-/** Keeps a number on the same line as its whole unit, with a no-break space and a word joiner. */
-function joinUnits(child: ReactNode): ReactNode {
-  if (typeof child !== 'string') return child;
-  return child.replace(SPACE_BEFORE_UNIT, '\u00a0').replace(INSIDE_CHINESE_UNIT, '\u2060');
+function joinChild(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? joinUnits(child) : child;
 }
 
 /** Gives each Chinese word in `content` the style `unitStyle`. Other content is returned as it is. */
@@ -63,7 +60,7 @@ export const Text = memo(function Text({
   ...props
 }: TextProps): ReactNode {
   const textStyle = useTextStyle(variant, color, isBold);
-  const content = Array.isArray(children) ? children.map(joinUnits) : joinUnits(children);
+  const content = Array.isArray(children) ? children.map(joinChild) : joinChild(children);
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant)}

@@ -190,7 +190,7 @@ describe('a planned bake', () => {
 
     await press('Change time');
 
-    expect(screen.getByText('Ready Jan 31 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Ready Jan 31, 09:00')).toBeOnTheScreen();
   });
 
   it('refuses a time more than 24 hours ago, with the reason', async () => {

@@ -39,7 +39,7 @@ function getAnchorAt({ range, request }: Plan, scheduleAnchor: ScheduleAnchor): 
 }
 
 function TimeCard({ plan, values, updateValues }: PlanSectionProps): ReactNode {
-  const { t, language, formatDate, formatWeekdayTime } = useLocalization();
+  const { t, formatDate, formatWeekdayTime } = useLocalization();
   const { dateTimePicker } = useServices();
   const styles = useStyles();
   const { scheduleAnchor, anchorAt, now } = plan.request;
@@ -74,12 +74,13 @@ function TimeCard({ plan, values, updateValues }: PlanSectionProps): ReactNode {
       style={styles.card}
     >
       <Column gap="none" fills>
-        <Text variant="label">
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
           {values.anchorAt === null ? title : `${title} · ${formatDate(anchorAt, 'dayMonth')}`}
         </Text>
-        {/* The number font has no Chinese glyphs, and their fallback is not bold. */}
-        <Text variant={language === 'en' ? 'numberMedium' : 'title'}>{time}</Text>
-        <Text isBold>{otherTime}</Text>
+        <Text variant={values.anchorAt === null ? 'title' : 'numberMedium'}>{time}</Text>
+        <Text isBold maxFontSizeMultiplier={1.4}>
+          {otherTime}
+        </Text>
       </Column>
       <View style={styles.icon}>
         <Icon icon={CalendarClock} color="onHighlight" />

@@ -13,14 +13,17 @@ import { Icon, type Glyph } from '@/ui/Icon';
 import { BreadTile } from '@/ui/illustrations/BreadIllustration';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
-const TILE_SIZE = 88;
+const TILE_SIZES = { narrow: 64, regular: 88 };
 
 function RecipeFigure({ icon, value }: { icon: Glyph; value: string }): ReactNode {
   return (
     <Row gap="xs">
       <Icon icon={icon} size={15} />
-      <Text variant="numberSmall">{value}</Text>
+      <Text variant="numberSmall" maxFontSizeMultiplier={1.3}>
+        {value}
+      </Text>
     </Row>
   );
 }
@@ -33,6 +36,7 @@ interface RecipeRowProps {
 
 export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowProps): ReactNode {
   const { t, formatQuantity } = useLocalization();
+  const tileSize = useIsNarrow() ? TILE_SIZES.narrow : TILE_SIZES.regular;
   const hydration = formatQuantity('percent', recipe.hydrationPct);
   const duration = formatQuantity('hours', Math.round(estimateTotalMinutes(recipe) / 60));
   const difficulty = t(`recipes.difficulty.${recipe.difficulty}`);
@@ -44,14 +48,14 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
       onPress={() => onPress(recipe)}
       style={styles.card}
     >
-      <BreadTile appearance={recipe.appearance} size={TILE_SIZE} />
+      <BreadTile appearance={recipe.appearance} size={tileSize} />
       <Column gap="xs" fills>
         <Column gap="none">
           <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {recipe.title}
           </Text>
           {recipe.description !== '' && (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted" numberOfLines={3}>
               {recipe.description}
             </Text>
           )}

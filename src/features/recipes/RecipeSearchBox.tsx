@@ -20,6 +20,7 @@ export function RecipeSearchBox({ query, onChange }: RecipeSearchBoxProps): Reac
       label={t('recipes.list.search')}
       placeholder={t('recipes.list.search')}
       variant="body"
+      maxFontSizeMultiplier={1.3}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

@@ -54,11 +54,18 @@ export function FeedingCycleCard({
       <Row align="flex-start" justify="space-between" wraps>
         {milestones.map(({ label, at }) => (
           <Column key={label} accessible gap="none">
-            <Text variant="caption" isBold color={at === peakAt ? 'secondaryText' : 'textMuted'}>
+            <Text
+              variant="caption"
+              isBold
+              color={at === peakAt ? 'secondaryText' : 'textMuted'}
+              maxFontSizeMultiplier={1.3}
+            >
               {label}
             </Text>
-            <Text variant="numberSmall">{formatTime(at)}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="numberSmall" maxFontSizeMultiplier={1.3}>
+              {formatTime(at)}
+            </Text>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
               {formatDay(at, now)}
             </Text>
           </Column>

@@ -47,7 +47,7 @@ export function StarterFooter({ starter, access, status, now }: StarterFooterPro
             (canRecordPeak(status.lastFeeding, now) ? (
               <RecordPeakButton feedingId={status.lastFeeding.id} />
             ) : (
-              <FeedButton starter={starter} fills />
+              <FeedButton starter={starter} label={t('starters.feeding.repeat')} fills />
             ))}
           <Button
             variant="primary"

@@ -108,6 +108,7 @@ export const starters = {
     listTitle: 'Feedings',
     listEmpty: 'No feedings yet. After the first, Feed repeats it in one tap.',
     feed: 'Feed',
+    repeat: 'Feed as usual',
     feedNamed: 'Feed {{name}}',
     repeatFridgeHint:
       'Feed repeats {{seed}} starter, {{flour}} flour and {{water}} water, back in the fridge. To wake it for a bake, tap its card and log a feeding at room temperature.',

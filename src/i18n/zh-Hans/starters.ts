@@ -98,6 +98,7 @@ export const starters: Translation<'starters'> = {
     listTitle: '喂养记录',
     listEmpty: '还没有喂养记录。记下第一次后，点“喂养”即可一键重复。',
     feed: '喂养',
+    repeat: '照上次喂养',
     feedNamed: '喂养{{name}}',
     repeatFridgeHint:
       '一键喂养：酵种 {{seed}}、面粉 {{flour}}、水 {{water}}，并放回冰箱。想唤醒它来烘焙，请打开它并记录一次室温喂养。',

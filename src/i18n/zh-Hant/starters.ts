@@ -98,6 +98,7 @@ export const starters: Translation<'starters'> = {
     listTitle: '餵養紀錄',
     listEmpty: '還沒有餵養紀錄。記下第一次後，點「餵養」就能一鍵重複。',
     feed: '餵養',
+    repeat: '照上次餵養',
     feedNamed: '餵養{{name}}',
     repeatFridgeHint:
       '一鍵餵養：酵種 {{seed}}、麵粉 {{flour}}、水 {{water}}，並放回冰箱。想喚醒它來烘焙，請點開它並記錄一次室溫餵養。',

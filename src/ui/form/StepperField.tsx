@@ -2,11 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { clamp, roundTo } from '@/domain/math';
 import { useLocalization } from '@/i18n/localization';
-import { createThemedStyles } from '@/theme/theme';
+import { createThemedStyles, useTheme } from '@/theme/theme';
 import { borderWidth, radius, spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
@@ -18,6 +18,7 @@ import { useRepeatWhileHeld } from './useRepeatWhileHeld';
 import { useSelectionColors } from './useSelectionColors';
 
 const MAX_FONT_SIZE_MULTIPLIER = 1.3;
+const VALUE_WIDTH = 70;
 
 interface StepperFieldProps<Values extends FieldValues> extends NumberInputOptions<Values> {
   label: string;
@@ -42,6 +43,10 @@ export function StepperField<Values extends FieldValues>({
   const valueVariant = inputProps.value.length + unit.suffix.length > 6 ? 'numberSmall' : 'number';
   const { lineHeight: _lineHeight, ...inputStyle } = useTextStyle(valueVariant, 'text');
 
+  const { fontScale } = useWindowDimensions();
+  const width =
+    2 * useTheme().touchTarget + VALUE_WIDTH * Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER);
+
   const storedUnitsPerDisplayUnit = unit.convertToStored(1) - unit.convertToStored(0);
   const displayStep =
     storedUnitsPerDisplayUnit === 1
@@ -63,7 +68,7 @@ export function StepperField<Values extends FieldValues>({
   const increase = (): void => moveToNextMultiple(1);
 
   return (
-    <View style={[styles.tile, error !== null && styles.invalid]}>
+    <View style={[styles.tile, { width }, error !== null && styles.invalid]}>
       <Text variant="label" color="textMuted" align="center">
         {label}
       </Text>
@@ -133,7 +138,6 @@ export function StepperGrid({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
   tile: {
     flexGrow: 1,
-    width: 2 * touchTarget + 70,
     gap: 2,
     padding: spacing.sm - borderWidth.outline,
     borderRadius: radius.inset,

@@ -45,10 +45,12 @@ interface ReadoutProps {
 function Readout({ label, value, color }: ReadoutProps): ReactNode {
   return (
     <Row align="baseline" wraps>
-      <Text variant="caption" isBold color={color}>
+      <Text variant="caption" isBold color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-      <Text isBold>{value}</Text>
+      <Text isBold maxFontSizeMultiplier={1.3}>
+        {value}
+      </Text>
     </Row>
   );
 }
@@ -125,7 +127,7 @@ export function ActivityPlot({
       >
         <Row align="baseline" justify="space-between" wraps>
           <Readout label={t('starters.chart.rise')} value={rise} color="secondaryText" />
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {time}
           </Text>
         </Row>

@@ -8,15 +8,19 @@ import { runAction } from '@/ui/overlay/toast';
 
 import { recordPeak, repeatLastFeeding } from './feedingActions';
 
-type FeedButtonProps = Pick<ButtonProps, 'variant' | 'isCompact' | 'fills'> & { starter: Starter };
+interface FeedButtonProps extends Partial<
+  Pick<ButtonProps, 'label' | 'variant' | 'isCompact' | 'fills'>
+> {
+  starter: Starter;
+}
 
-export function FeedButton({ starter, ...props }: FeedButtonProps): ReactNode {
+export function FeedButton({ starter, label, ...props }: FeedButtonProps): ReactNode {
   const services = useServices();
   const { t } = useLocalization();
   return (
     <Button
-      label={t('starters.feeding.feed')}
-      accessibilityLabel={t('starters.feeding.feedNamed', { name: starter.name })}
+      label={label ?? t('starters.feeding.feed')}
+      accessibilityLabel={label ?? t('starters.feeding.feedNamed', { name: starter.name })}
       onPress={() => runAction(() => repeatLastFeeding(services, starter))}
       {...props}
     />
