@@ -16,8 +16,16 @@ export function listBulkSamples(database: Database): BulkSample[] {
   const rows = database.orm
     .select({ bake: bakes, title: bakeLogs.title, bakedAt: bakeLogs.bakedAt })
     .from(bakeLogs)
-    .innerJoin(bakes, eq(bakeLogs.bakeId, bakes.id))
-    .where(and(eq(bakes.status, 'done'), gte(bakeLogs.crumbRating, MIN_SAMPLE_CRUMB_RATING)))
+    // SQLite keeps the table order of a cross join, so it walks the date index and stops at the
+    // limit. With an inner join it reads and sorts every finished bake.
+    .crossJoin(bakes)
+    .where(
+      and(
+        eq(bakeLogs.bakeId, bakes.id),
+        eq(bakes.status, 'done'),
+        gte(bakeLogs.crumbRating, MIN_SAMPLE_CRUMB_RATING),
+      ),
+    )
     .orderBy(desc(bakeLogs.bakedAt))
     .limit(MAX_SAMPLE_COUNT)
     .all();

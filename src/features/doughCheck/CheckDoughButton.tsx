@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { requestPro } from '@/features/paywall/requestPro';
 import { useLocalization } from '@/i18n/localization';
@@ -9,7 +9,11 @@ import { runAction } from '@/ui/overlay/toast';
 
 import { getDoughCheckPath } from './doughCheckNavigation';
 
-export function CheckDoughButton({ bakeId }: { bakeId: string }): ReactNode {
+export const CheckDoughButton = memo(function CheckDoughButton({
+  bakeId,
+}: {
+  bakeId: string;
+}): ReactNode {
   const { t } = useLocalization();
 
   async function openDoughCheck(): Promise<void> {
@@ -24,4 +28,4 @@ export function CheckDoughButton({ bakeId }: { bakeId: string }): ReactNode {
       onPress={() => runAction(openDoughCheck)}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { listDoughChecksOfBake } from '@/db/doughCheckRepository';
@@ -44,7 +44,11 @@ function DoughCheckRow({ doughCheck }: { doughCheck: DoughCheck }): ReactNode {
   );
 }
 
-export function DoughCheckHistory({ bakeId }: { bakeId: string }): ReactNode {
+export const DoughCheckHistory = memo(function DoughCheckHistory({
+  bakeId,
+}: {
+  bakeId: string;
+}): ReactNode {
   const { t } = useLocalization();
   const checks = useDatabaseQuery([doughChecks], listDoughChecksOfBake, bakeId);
   if (checks.length === 0) return null;
@@ -55,7 +59,7 @@ export function DoughCheckHistory({ bakeId }: { bakeId: string }): ReactNode {
       ))}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
+import { listBulkSamples } from '@/db/bulkSampleRepository';
 import { updateSettings } from '@/db/settingsRepository';
+import { bakeLogs } from '@/db/tables/bakeLogs';
+import { bakes } from '@/db/tables/bakes';
+import { useDatabaseQuery } from '@/db/useDatabaseQuery';
 import {
   calculateBulkCalibrationFactor,
   calculateBulkRatio,
@@ -16,8 +20,6 @@ import { ListCard, ListRow, SwitchRow } from '@/ui/ListRow';
 import { showDialog } from '@/ui/overlay/dialog';
 import { runAction } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
-
-import { useBulkSamples } from './usePlanContext';
 
 function describeFactor({ t, formatQuantity }: Localization, factor: number): string {
   if (factor === 1) return t('planner.pace.same');
@@ -58,12 +60,12 @@ function BulkSampleList({ samples, factor }: { samples: BulkSample[]; factor: nu
 }
 
 /** Renders nothing until the journal has enough well-rated bakes. */
-export function BulkCalibrationCard(): ReactNode {
+export const BulkCalibrationCard = memo(function BulkCalibrationCard(): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const { database } = useServices();
   const isOn = useSetting('bulkCalibrationOn');
-  const samples = useBulkSamples();
+  const samples = useDatabaseQuery([bakes, bakeLogs], listBulkSamples);
   const factor = calculateBulkCalibrationFactor(samples);
   if (factor === null) return null;
   return (
@@ -86,4 +88,4 @@ export function BulkCalibrationCard(): ReactNode {
       />
     </ListCard>
   );
-}
+});

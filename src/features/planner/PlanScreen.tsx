@@ -17,6 +17,7 @@ import { AnchoredScrollBody } from '@/ui/screen/AnchoredScrollBody';
 import { SheetScreen } from '@/ui/screen/SheetScreen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useIsFirstRender } from '@/ui/useIsFirstRender';
 
 import { BulkCalibrationCard } from './BulkCalibrationCard';
 import { isProofMainField, MainFields } from './FormulaFields';
@@ -87,6 +88,7 @@ const PlanBody = memo(function PlanBody({
   const { t } = useLocalization();
   const { plan, values, updateValues } = sectionProps;
   const isProofMain = isProofMainField(values);
+  const isFirstRender = useIsFirstRender();
   const header = (
     <>
       {defaults.isRecipeMissing && values.recipeId === null && (
@@ -112,10 +114,14 @@ const PlanBody = memo(function PlanBody({
         getValues={getValues}
         updateValues={updateValues}
       />
-      <StarterSection {...sectionProps} starterOptions={starterOptions} />
-      <BulkCalibrationCard />
-      <StepPreview plan={plan} />
-      <IngredientSection control={control} plan={plan} values={values} />
+      {!isFirstRender && (
+        <>
+          <StarterSection {...sectionProps} starterOptions={starterOptions} />
+          <BulkCalibrationCard />
+          <StepPreview plan={plan} />
+          <IngredientSection control={control} plan={plan} values={values} />
+        </>
+      )}
     </AnchoredScrollBody>
   );
 });

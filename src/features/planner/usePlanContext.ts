@@ -7,17 +7,19 @@ import { feedings } from '@/db/tables/feedings';
 import { starters } from '@/db/tables/starters';
 import { storedValues } from '@/db/tables/storedValues';
 import { useDatabaseQuery } from '@/db/useDatabaseQuery';
-import { calculateBulkCalibrationFactor, type BulkSample } from '@/domain/planner/bulkCalibration';
+import { calculateBulkCalibrationFactor } from '@/domain/planner/bulkCalibration';
 import { getEarliestStartAt } from '@/domain/planner/planRequest';
 import type { PlanContext } from '@/domain/planner/resolvePlan';
+import type { Database } from '@/services/database';
 import { useServices } from '@/services/ServicesProvider';
 import { useClockSelector } from '@/services/useClock';
 import { useSetting } from '@/state/settingsStore';
 
 import { listStarterOptions } from './planDefaults';
 
-export function useBulkSamples(): BulkSample[] {
-  return useDatabaseQuery([bakes, bakeLogs], listBulkSamples);
+function getCalibrationFactor(database: Database, isCalibrationOn: boolean): number {
+  if (!isCalibrationOn) return 1;
+  return calculateBulkCalibrationFactor(listBulkSamples(database)) ?? 1;
 }
 
 /** Changes identity once a minute, and when the stored data that a plan depends on changes. */
@@ -27,8 +29,11 @@ export function usePlanContext(): PlanContext {
   const now = useClockSelector(getEarliestStartAt);
   const unavailableIntervals = useSetting('unavailableIntervals');
   const starterOptions = useDatabaseQuery([starters, feedings, storedValues], listStarterOptions);
-  const measuredFactor = calculateBulkCalibrationFactor(useBulkSamples());
-  const bulkCalibrationFactor = useSetting('bulkCalibrationOn') ? (measuredFactor ?? 1) : 1;
+  const bulkCalibrationFactor = useDatabaseQuery(
+    [bakes, bakeLogs],
+    getCalibrationFactor,
+    useSetting('bulkCalibrationOn'),
+  );
   return useMemo(
     () => ({ bakeId, now, unavailableIntervals, starterOptions, bulkCalibrationFactor }),
     [bakeId, now, unavailableIntervals, starterOptions, bulkCalibrationFactor],

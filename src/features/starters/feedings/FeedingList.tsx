@@ -11,6 +11,7 @@ import { Column } from '@/ui/layout';
 import { useBodyPadding } from '@/ui/screen/ScrollBody';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useIsFirstRender } from '@/ui/useIsFirstRender';
 
 import { FeedingRow } from './FeedingRow';
 
@@ -29,9 +30,11 @@ export function FeedingList({ starterId, now, isWritable, header }: FeedingListP
   const { t } = useLocalization();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const rows = useDatabaseQuery([feedings], listRecentFeedings, starterId, rowLimit);
+  // The header fills the screen, but the list would render a screenful of rows below it.
+  const isFirstRender = useIsFirstRender();
   return (
     <FlashList
-      data={rows}
+      data={isFirstRender ? null : rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }): ReactElement => (
         <View style={styles.row}>
@@ -46,9 +49,11 @@ export function FeedingList({ starterId, now, isWritable, header }: FeedingListP
         </Column>
       }
       ListEmptyComponent={
-        <Text color="textMuted" style={styles.row}>
-          {t('starters.feeding.listEmpty')}
-        </Text>
+        rows.length === 0 ? (
+          <Text color="textMuted" style={styles.row}>
+            {t('starters.feeding.listEmpty')}
+          </Text>
+        ) : null
       }
       onEndReached={() => {
         if (rows.length === rowLimit) setRowLimit(2 * rowLimit);
