@@ -13,6 +13,8 @@ export const bakeScenarios: Record<string, Scenario> = {
     addSampleBake(services, { elapsedMin: -420, starterFeeding });
   },
   'bake-mixing': (services) => void addSampleBake(services, { elapsedMin: 2 }),
+  'bake-many-extras': (services) =>
+    void addSampleBake(services, { recipeId: 'hot-cross-buns', elapsedMin: 2 }),
   'bake-autolyse': (services) => void addSampleBake(services, { elapsedMin: 35 }),
   'bake-proof': (services) =>
     void addSampleBake(services, { recipeId: 'same-day-focaccia', elapsedMin: 340 }),

@@ -8,6 +8,7 @@ defineScreenshot('today-empty', { now });
 defineScreenshot('today-running', { now, scenario: 'sample' });
 defineScreenshot('today-planned', { now, scenario: 'bake-planned' });
 defineScreenshot('today-mixing', { now, scenario: 'bake-mixing' });
+defineScreenshot('today-long-instruction', { now, scenario: 'bake-many-extras' });
 defineScreenshot('today-retard', { now: '2027-01-09T23:10', scenario: 'bake-retard' });
 defineScreenshot('today-fold-due', { now, scenario: 'bake-fold-due' });
 defineScreenshot('today-overdue', { now: '2027-01-10T09:30', scenario: 'bake-overdue' });
@@ -70,4 +71,9 @@ defineScreenshot('kitchen-method', {
   path: '/kitchen/sample-bake',
   scenario: 'bake-bulk',
   arrange: (page, t) => press(page, t('bakes.section.method')),
+});
+defineScreenshot('kitchen-long-instruction', {
+  now,
+  path: '/kitchen/sample-bake',
+  scenario: 'bake-many-extras',
 });

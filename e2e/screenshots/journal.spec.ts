@@ -6,6 +6,7 @@ const entry = { path: '/journal/sample-log-1', scenario: 'journal' };
 
 defineScreenshot('journal', journal);
 defineScreenshot('journal-empty', { path: '/journal' });
+defineScreenshot('journal-unrated', { path: '/journal', scenario: 'journal-long-entry' });
 defineScreenshot('journal-full', {
   path: '/journal',
   scenario: 'journal-full,bake-finished',
