@@ -32,6 +32,11 @@ import { useNowForBakes, useStoredBake } from './useBakes';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.14;
 
+/** A longer instruction is set smaller, so that it can be read without scrolling. */
+const MAX_TITLE_INSTRUCTION_LENGTHS = { narrow: 90, regular: 150 };
+// A Chinese character is about as wide as two Latin letters.
+const CHINESE_CHARACTER_WIDTH = 2;
+
 function MethodButton({ method }: { method: string }): ReactNode {
   const title = useLocalization().t('bakes.section.method');
   if (method === '') return null;
@@ -51,6 +56,11 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
   const isNarrow = useIsNarrow();
   const { t } = localization;
   const nextEvent = formatNextEvents(localization, focus, now, 1);
+  const instruction = getFocusInstruction(localization, focus);
+  const characterWidth = localization.language === 'en' ? 1 : CHINESE_CHARACTER_WIDTH;
+  const isInstructionLong =
+    instruction.length * characterWidth >
+    MAX_TITLE_INSTRUCTION_LENGTHS[isNarrow ? 'narrow' : 'regular'];
   useFocusEffect(useCallback(() => system.keepScreenOn(), [system]));
   return (
     <StackScreen
@@ -66,7 +76,7 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
       <ScrollView contentContainerStyle={[useBodyPadding(), styles.content]}>
         <Card tone={getFocusTone(focus)} style={styles.card}>
           <Column gap="xs" align="center">
-            {!isNarrow && (
+            {!isNarrow && !isInstructionLong && (
               <FocusIllustration focus={focus} size={height * ILLUSTRATION_HEIGHT_RATIO} />
             )}
             <Text role="heading" variant="display" maxFontSizeMultiplier={1} align="center">
@@ -74,8 +84,12 @@ function FullScreenStep({ focus, now }: { focus: BakeFocus; now: number }): Reac
             </Text>
           </Column>
           <FocusTimer focus={focus} size="large" align="center" />
-          <Text variant="title" align="center">
-            {getFocusInstruction(localization, focus)}
+          <Text
+            variant={isInstructionLong ? 'heading' : 'title'}
+            align={isInstructionLong ? 'left' : 'center'}
+            maxFontSizeMultiplier={1.25}
+          >
+            {instruction}
           </Text>
           <Column gap="sm">
             <PhaseProgress focus={focus} />

@@ -38,6 +38,24 @@ it('warns about a score under 40', async () => {
   expect(screen.getByText('Needs some care')).toBeOnTheScreen();
 });
 
+it('repeats the last feeding from the footer once its peak is logged', async () => {
+  const { database } = await renderStarter([{ seedG: 10 }]);
+
+  await press('Feed as usual');
+
+  expect(listFeedings(database)).toMatchObject([{ seedG: 10 }, { seedG: 10 }]);
+});
+
+it('opens an imported starter whose id has characters reserved in a URL', async () => {
+  const services = createTestServices();
+  insertStarter(services.database, { id: 'rye/2?a#b' }, [{}]);
+  await renderApp(services);
+
+  await press(/^Juniper/);
+
+  expect(screen.getByRole('heading', { name: 'Last 30 days' })).toBeOnTheScreen();
+});
+
 describe('the feeding form', () => {
   it('saves every field and confirms with a toast', async () => {
     const { database, dateTimePicker } = await renderStarter([]);

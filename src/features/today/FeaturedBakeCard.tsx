@@ -24,6 +24,9 @@ import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { BakeLink } from './BakeLink';
 
+// More lines would push the buttons off a small screen. The bake's page has the whole instruction.
+const NARROW_INSTRUCTION_LINE_COUNT = 6;
+
 export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number }): ReactNode {
   const localization = useLocalization();
   const isNarrow = useIsNarrow();
@@ -53,7 +56,12 @@ export function FeaturedBakeCard({ focus, now }: { focus: BakeFocus; now: number
           <FocusTimer focus={focus} size="large" />
         </Column>
         {hasInstruction && (
-          <Text variant="bodyLarge">{getFocusInstruction(localization, focus)}</Text>
+          <Text
+            variant="bodyLarge"
+            numberOfLines={isNarrow ? NARROW_INSTRUCTION_LINE_COUNT : undefined}
+          >
+            {getFocusInstruction(localization, focus)}
+          </Text>
         )}
         <PhaseProgress focus={focus} />
         {nextEvents !== '' && (

@@ -20,7 +20,7 @@ export const journal = {
     title: 'What it keeps for you',
     photos: {
       title: 'Photos and ratings',
-      detail: 'Shoot the crust now, rate the crumb once it’s cut',
+      detail: 'Shoot it warm, and rate it once it’s cut',
     },
     progress: { title: 'Progress by month', detail: 'Watch your average crumb climb' },
     compare: { title: 'Two bakes side by side', detail: 'See what changed between loaves' },

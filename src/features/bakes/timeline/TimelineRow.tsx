@@ -53,6 +53,8 @@ export const TimelineRow = memo(function TimelineRow({
   // Beside the rail, a narrow screen has room for only two or three words a line.
   const areDetailsFullWidth = useIsNarrow() && Boolean(details);
   const markerLeft = spacing.sm + timeWidth + spacing.sm;
+  const railStyle = [styles.rail, { left: markerLeft + (MARKER_SIZE - borderWidth.outline) / 2 }];
+  const hasRailBelow = !isLast && !areDetailsFullWidth;
   const isPast = state === 'done' || state === 'skipped';
   const color = isPast ? 'textMuted' : 'text';
   const time = state === 'skipped' ? null : localization.formatTime(at);
@@ -63,6 +65,9 @@ export const TimelineRow = memo(function TimelineRow({
 
   const summary = (
     <>
+      <View
+        style={[railStyle, isFirst && styles.railFromMarker, !hasRailBelow && styles.railToMarker]}
+      />
       <Text
         {...TIME_TEXT_PROPS}
         color={color}
@@ -92,15 +97,6 @@ export const TimelineRow = memo(function TimelineRow({
     <View
       style={[styles.row, state === 'current' && styles.current, state === 'due' && styles.due]}
     >
-      <View
-        style={[
-          styles.rail,
-          { left: markerLeft + (MARKER_SIZE - borderWidth.outline) / 2 },
-          isFirst && styles.firstRail,
-          (isLast || areDetailsFullWidth) && styles.lastRail,
-          isFirst && areDetailsFullWidth && styles.hiddenRail,
-        ]}
-      />
       {onPress ? (
         <Touchable label={label} onPress={onPress} style={styles.summary}>
           {summary}
@@ -111,19 +107,22 @@ export const TimelineRow = memo(function TimelineRow({
         </View>
       )}
       {(Boolean(warning) || Boolean(details)) && (
-        <Column
-          gap="sm"
-          align="flex-start"
-          style={[
-            styles.details,
-            areDetailsFullWidth
-              ? styles.fullWidthDetails
-              : { marginLeft: markerLeft + MARKER_SIZE + spacing.sm },
-          ]}
-        >
-          {warning ? <Badge tint="warning" label={warning} /> : null}
-          {details}
-        </Column>
+        <View>
+          {hasRailBelow && <View style={railStyle} />}
+          <Column
+            gap="sm"
+            align="flex-start"
+            style={[
+              styles.details,
+              areDetailsFullWidth
+                ? styles.fullWidthDetails
+                : { marginLeft: markerLeft + MARKER_SIZE + spacing.sm },
+            ]}
+          >
+            {warning ? <Badge tint="warning" label={warning} /> : null}
+            {details}
+          </Column>
+        </View>
       )}
     </View>
   );
@@ -141,9 +140,8 @@ const useStyles = createThemedStyles(({ colors, touchTarget }) => ({
     backgroundColor: colors.border,
     opacity: 0.5,
   },
-  firstRail: { top: touchTarget / 2 },
-  lastRail: { height: touchTarget / 2 },
-  hiddenRail: { height: 0 },
+  railFromMarker: { top: '50%' },
+  railToMarker: { bottom: '50%' },
   summary: {
     minHeight: touchTarget,
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { describeRating, StarRating } from '@/ui/StarRating';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { BakeLogCover } from '../BakeLogCover';
 
@@ -27,6 +28,7 @@ export const BakeLogTile = memo(function BakeLogTile({
   onPress,
 }: BakeLogTileProps): ReactNode {
   const { t, formatDate } = useLocalization();
+  const isNarrow = useIsNarrow();
   const styles = useStyles();
   const { id, title, bakedAt, crumbRating } = bakeLog;
   const date = formatDate(bakedAt, 'dayMonth');
@@ -42,18 +44,23 @@ export const BakeLogTile = memo(function BakeLogTile({
     >
       <BakeLogCover bakeLog={bakeLog} />
       <Column aria-hidden gap="xs" justify="space-between" style={styles.text}>
-        <Text isBold numberOfLines={2}>
+        <Text
+          variant={isNarrow ? 'caption' : 'body'}
+          isBold
+          numberOfLines={isNarrow ? 3 : 2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         <Row gap="none" justify="space-between" wraps>
           {crumbRating === null ? (
-            <Text variant="caption" isBold color="primaryText">
+            <Text variant="caption" isBold color="primaryText" maxFontSizeMultiplier={1.4}>
               {t('journal.rating.none')}
             </Text>
           ) : (
             <StarRating label={crumbLabel} rating={crumbRating} size={16} />
           )}
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {date}
           </Text>
         </Row>
