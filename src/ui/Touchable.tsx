@@ -12,6 +12,7 @@ import type { HapticKind } from '@/services/haptics';
 import { useTheme } from '@/theme/theme';
 import { PRESS_DURATION_MS } from '@/theme/tokens';
 
+import { useActivePress } from './activePress';
 import { useHaptics } from './useHaptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -45,6 +46,7 @@ export function Touchable({
   const playHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
   const [isPressed, setIsPressed] = useState(false);
+  useActivePress(isPressed);
 
   // An animated component renders several times slower, so a control that only dims is a plain one.
   const isAnimated = shadowOffset !== undefined;

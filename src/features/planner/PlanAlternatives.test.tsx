@@ -2,7 +2,7 @@ import { getSaturdayAt, getSundayAt } from '@test/fixtures/bakes';
 import { ALL_DAY_INTERVAL, SLEEP_INTERVAL, WORK_INTERVAL } from '@test/fixtures/plans';
 import { advanceTimers, fillField, press, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { findLastAddedBake } from '@/db/bakeRepository';
 import { updateSettings } from '@/db/settingsRepository';
@@ -30,6 +30,26 @@ describe('a plan at 21 °C started at 19:30', () => {
     expect(screen.getByRole('button', { name: /2 tasks while you sleep/ })).toBeVisible();
     expect(screen.getAllByText('While you sleep')).toHaveLength(2);
     expect(screen.queryByText('Plans that fit your day')).toBeNull();
+  });
+
+  it('defers the search during a press', async () => {
+    await openEveningPlan();
+    fireEvent(screen.getByRole('button', { name: /^More options/ }), 'pressIn');
+
+    await advanceTimers(3 * SEARCH_DEBOUNCE_MS);
+
+    expect(screen.queryByText('Plans that fit your day')).toBeNull();
+  });
+
+  it('searches once the pressed control has unmounted', async () => {
+    await openEveningPlan();
+    fireEvent(screen.getByRole('button', { name: /^More options/ }), 'pressIn');
+    await advanceTimers(SEARCH_DEBOUNCE_MS);
+
+    await press(/^More options/);
+    await advanceTimers(SEARCH_DEBOUNCE_MS);
+
+    expect(screen.getByText('Plans that fit your day')).toBeVisible();
   });
 
   it('takes an alternative with one tap', async () => {

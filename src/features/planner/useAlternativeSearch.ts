@@ -4,6 +4,7 @@ import { isStartAtAllowed } from '@/domain/bakes/createBake';
 import { isFinishUnreachable, type PlanRequest } from '@/domain/planner/planRequest';
 import type { Plan } from '@/domain/planner/resolvePlan';
 import { suggestPlans, type PlanSuggestions } from '@/domain/planner/suggestPlans';
+import { isAnyPressActive } from '@/ui/activePress';
 
 /** The search waits for a pause in editing, because it blocks input. */
 export const SEARCH_DEBOUNCE_MS = 600;
@@ -19,8 +20,13 @@ function searchIfNeeded({ request, range, conflicts }: Plan): SearchResult | nul
 export function useAlternativeSearch(plan: Plan): [SearchResult | null, () => void] {
   const [result, setResult] = useState<SearchResult | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setResult(searchIfNeeded(plan)), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => {
+      // A new result moves or scrolls the content, which would cancel the press.
+      if (isAnyPressActive()) return;
+      clearInterval(timer);
+      setResult(searchIfNeeded(plan));
+    }, SEARCH_DEBOUNCE_MS);
+    return () => clearInterval(timer);
   }, [plan]);
   return [result, () => setResult(null)];
 }

@@ -6,8 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { exportStarterPdf } from '@/features/pdf/exportPdf';
-import type { Localization } from '@/i18n/localization';
 import { openPlan } from '@/features/planner/plannerNavigation';
+import type { Localization } from '@/i18n/localization';
 import type { Services } from '@/services/services';
 import type { MenuItem } from '@/ui/overlay/prompts';
 
