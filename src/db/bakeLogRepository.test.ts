@@ -124,3 +124,10 @@ it('lists only finished bakes without an entry as unlogged', () => {
 
   expect(listUnloggedBakes(database, 5).map(({ id }) => id)).toEqual(['unlogged']);
 });
+
+it('leaves out an unlogged bake that started before minStartAt', () => {
+  const bake = buildFinishedBake();
+  saveBake(database, bake);
+
+  expect(listUnloggedBakes(database, 5, bake.startAt + 1)).toEqual([]);
+});

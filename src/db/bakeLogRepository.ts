@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { and, asc, avg, count, desc, eq, gte, lt, notExists, type SQL } from 'drizzle-orm';
+import { and, asc, avg, count, desc, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
 
 import { bakeSchema, type Bake } from '@/domain/bakes/bake';
 import { bakeLogSchema, listPhotoFileNames, type BakeLog } from '@/domain/journal/bakeLog';
@@ -75,8 +75,10 @@ export function getMonthSummary(database: Database, monthStartAt: number): Month
   return { monthStartAt, bakeCount: row?.bakeCount ?? 0, averageCrumb: row?.averageCrumb ?? null };
 }
 
-/** Finished bakes that have no entry, latest start first. */
-export function listUnloggedBakes(database: Database, limit: number): Bake[] {
+/** Finished bakes that started at `minStartAt` or later and have no entry, latest start first. */
+export function listUnloggedBakes(database: Database, limit: number, minStartAt = 0): Bake[] {
+  // The unary plus keeps SQLite off the status index, which nearly every bake matches.
+  const isDone = sql`+${bakes.status} = 'done'`;
   const entriesOfBake = database.orm
     .select({ id: bakeLogs.id })
     .from(bakeLogs)
@@ -84,7 +86,7 @@ export function listUnloggedBakes(database: Database, limit: number): Bake[] {
   return database.orm
     .select()
     .from(bakes)
-    .where(and(eq(bakes.status, 'done'), notExists(entriesOfBake)))
+    .where(and(gte(bakes.startAt, minStartAt), isDone, notExists(entriesOfBake)))
     .orderBy(desc(bakes.startAt))
     .limit(limit)
     .all()

@@ -21,7 +21,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export const Icon = memo(function Icon({ icon: GlyphComponent, size = 20, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: GlyphComponent,
+  size = 20,
+  color,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <GlyphComponent size={size} color={useForegroundColor(color)} strokeWidth={2.2} />

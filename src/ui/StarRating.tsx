@@ -19,7 +19,13 @@ export function describeRating(t: TFunction, label: string, rating: number | nul
     : t('journal.rating.value', { label, rating });
 }
 
-/** One drawing for the whole row, because a list shows dozens of rows. */
+function createStarsPath(filledFlags: boolean[], isFilled: boolean): string {
+  return filledFlags
+    .map((flag, index) => (flag === isFilled ? `M${index * STAR_BOX} 0${STAR_PATH}` : ''))
+    .join('');
+}
+
+/** Two paths for the whole row, because a list shows dozens of rows. */
 function Stars({ filledFlags, size }: { filledFlags: boolean[]; size: number }): ReactNode {
   const { colors, isDark } = useTheme();
   const filledStroke = isDark ? colors.highlight : colors.ink;
@@ -28,18 +34,11 @@ function Stars({ filledFlags, size }: { filledFlags: boolean[]; size: number }):
       width={size * filledFlags.length}
       height={size}
       viewBox={`0 0 ${STAR_BOX * filledFlags.length} ${STAR_BOX}`}
+      strokeWidth={1.6}
+      strokeLinejoin="round"
     >
-      {filledFlags.map((isFilled, index) => (
-        <Path
-          key={index}
-          d={STAR_PATH}
-          transform={`translate(${index * STAR_BOX} 0)`}
-          fill={isFilled ? colors.highlight : 'none'}
-          stroke={isFilled ? filledStroke : colors.border}
-          strokeWidth={1.6}
-          strokeLinejoin="round"
-        />
-      ))}
+      <Path d={createStarsPath(filledFlags, true)} fill={colors.highlight} stroke={filledStroke} />
+      <Path d={createStarsPath(filledFlags, false)} fill="none" stroke={colors.border} />
     </Svg>
   );
 }

@@ -144,6 +144,12 @@ const DRAWINGS: Record<StepKind, ReactNode> = {
   ),
 };
 
-export const StepIllustration = memo(function StepIllustration({ kind, size }: { kind: StepKind; size: number }): ReactNode {
+export const StepIllustration = memo(function StepIllustration({
+  kind,
+  size,
+}: {
+  kind: StepKind;
+  size: number;
+}): ReactNode {
   return <Illustration size={size}>{DRAWINGS[kind]}</Illustration>;
 });

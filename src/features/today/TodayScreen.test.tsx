@@ -12,6 +12,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { getFinishAt } from '@/domain/bakes/bakeTimes';
 import { Text } from '@/ui/Text';
 
+import { BakeSummaryCard } from './BakeSummaryCard';
+import { FeaturedBakeCard } from './FeaturedBakeCard';
+
 const now = getSaturdayAt('15:21:18');
 const bulkBake = buildBake({}, now);
 
@@ -34,6 +37,15 @@ describe('the featured bake', () => {
     await setClock(services, '2027-01-09T15:21:19');
 
     expect(screen.getByLabelText('18 min 41 s until fold 3 of 4')).toBeOnTheScreen();
+  });
+
+  it('does not re-render the card on a tick', async () => {
+    const { services } = await renderWithBakes([bulkBake], now);
+    const propsBeforeTick = screen.UNSAFE_getByType(FeaturedBakeCard).props;
+
+    await setClock(services, '2027-01-09T15:21:19');
+
+    expect(screen.UNSAFE_getByType(FeaturedBakeCard).props).toBe(propsBeforeTick);
   });
 
   it('re-renders only the changed figure on a tick', async () => {
@@ -188,13 +200,12 @@ describe('several bakes', () => {
 
   it('render only the card of the bake that changed', async () => {
     await renderWithBakes([bulkBake, ryeBake], now);
-    const getRyeTitleProps = () =>
-      screen.UNSAFE_getByProps({ variant: 'heading', children: 'Rye' }).props;
-    const propsBeforeDelay = getRyeTitleProps();
+    const getRyeCardProps = () => screen.UNSAFE_getByType(BakeSummaryCard).props;
+    const propsBeforeDelay = getRyeCardProps();
 
     await pressFirstDelay();
 
-    expect(getRyeTitleProps()).toBe(propsBeforeDelay);
+    expect(getRyeCardProps()).toBe(propsBeforeDelay);
   });
 
   it('reorder shortly after a delay', async () => {

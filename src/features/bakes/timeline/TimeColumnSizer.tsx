@@ -14,7 +14,11 @@ export const TIME_TEXT_PROPS = {
 const SAMPLE_HOURS = [10, 22];
 
 /** Invisible. Reports the width of the widest time in the baker's locale and text size. */
-export const TimeColumnSizer = memo(function TimeColumnSizer({ onWidth }: { onWidth: (width: number) => void }): ReactNode {
+export const TimeColumnSizer = memo(function TimeColumnSizer({
+  onWidth,
+}: {
+  onWidth: (width: number) => void;
+}): ReactNode {
   const { formatTime } = useLocalization();
   return (
     <Text

@@ -15,7 +15,11 @@ const TRANSITION_DURATION_MS = 300;
 /** `due` is a current step with a task to do. `goal` is a finish that has yet to come. */
 export type MarkerState = Step['state'] | 'due' | 'goal';
 
-export const TimelineMarker = memo(function TimelineMarker({ state }: { state: MarkerState }): ReactNode {
+export const TimelineMarker = memo(function TimelineMarker({
+  state,
+}: {
+  state: MarkerState;
+}): ReactNode {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (

@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -20,6 +21,8 @@ import { openLogBake } from '../journalNavigation';
 const MAX_SUGGESTION_COUNT = 2;
 // Older bakes are still offered by the add button.
 const SUGGESTION_PERIOD_MS = 7 * DAY_MS;
+// Bounds the query, with room for a bake that was left overdue for weeks.
+const MAX_START_AGE_MS = 60 * DAY_MS;
 
 /** Drafts that outlived their form, and recently finished bakes that have no entry yet. */
 export function PendingEntries(): ReactNode {
@@ -30,6 +33,7 @@ export function PendingEntries(): ReactNode {
     [bakes, bakeLogs],
     listUnloggedBakes,
     MAX_SUGGESTION_COUNT,
+    startOfDay(now).getTime() - MAX_START_AGE_MS,
   )
     .filter((bake) => now - getFinishAt(bake) < SUGGESTION_PERIOD_MS)
     .filter((bake) => !drafts.some(({ values }) => values.bakeId === bake.id));

@@ -56,7 +56,7 @@ export function FeedingList({ starterId, now, isWritable, header }: FeedingListP
         ) : null
       }
       onEndReached={() => {
-        if (rows.length === rowLimit) setRowLimit(2 * rowLimit);
+        if (!isFirstRender && rows.length === rowLimit) setRowLimit(2 * rowLimit);
       }}
       // Anchoring to the first row would scroll the header away when a feeding is added above it.
       maintainVisibleContentPosition={{ disabled: true }}
