@@ -22,9 +22,9 @@ function PreviewPage({ services }: { services: PreviewServices }): ReactNode {
         <AppRoot services={services} />
       </View>
       {hasMenu && (
-          <DevMenu sections={createPreviewSections(services)}>
-            <NotificationPanel services={services} />
-          </DevMenu>
+        <DevMenu sections={createPreviewSections(services)}>
+          <NotificationPanel services={services} />
+        </DevMenu>
       )}
     </View>
   );

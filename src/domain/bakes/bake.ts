@@ -60,11 +60,9 @@ export const bakeSchema = z.object({
   targetFinishAt: timestampSchema,
   starterFeeding: starterFeedingSchema.nullable(),
   status: z.enum(['planned', 'active', 'done', 'cancelled']),
-  steps: z
-    .array(stepSchema)
-    .refine((steps) => steps.at(-1)?.kind === 'bake', {
-      message: 'steps must end with the bake step',
-    }),
+  steps: z.array(stepSchema).refine((steps) => steps.at(-1)?.kind === 'bake', {
+    message: 'steps must end with the bake step',
+  }),
 });
 
 export type Strength = z.infer<typeof strengthSchema>;
